@@ -7,7 +7,10 @@ const ES_MODULE_PACKAGES = [
   'immer',
   'react-redux',
 ];
-const DEVICE_TESTS = ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/infrastructure/**/*.test.ts'];
+const DEVICE_TESTS = [
+  '<rootDir>/{src,dev}/**/*.test.tsx',
+  '<rootDir>/src/infrastructure/**/*.test.ts',
+];
 
 const sharedOptions = {
   moduleNameMapper: { '^canonicalize$': '<rootDir>/node_modules/canonicalize/lib/canonicalize.js' },

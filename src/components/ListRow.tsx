@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../theme';
+import { AppText } from './AppText';
+import { ArrowRight2Icon } from './icons';
+import { SpringPressable } from './SpringPressable';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row is pressable. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, onPress }: Props) {
+  const palette = usePalette();
+  // A pressable row leads to the full text; a static row is the only place that shows it.
+  const numberOfLines = onPress ? 2 : undefined;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="strong" numberOfLines={numberOfLines}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" numberOfLines={numberOfLines}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing ?? (onPress && <ArrowRight2Icon size={16} color={palette.secondaryText} />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <SpringPressable onPress={onPress} style={styles.row}>
+      {content}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 64, paddingVertical: 12 },
+  text: { flex: 1 },
+});
