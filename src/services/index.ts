@@ -4,6 +4,7 @@ import type { FileService } from './files';
 import type { NetworkService } from './network';
 import type { SignaturePad } from './signaturePad';
 import type { SqliteService } from './sqlite';
+import type { SubscriptionAccount, SubscriptionService } from './subscription';
 import type { TokenStore } from './tokenStore';
 
 /** Everything that the app needs from outside itself. An entry point passes one implementation to `App`. */
@@ -11,6 +12,7 @@ export interface Services {
   apiUrl: string;
   getCurrentTime(): Date;
   createUuid(): string;
+  createSubscriptionService(account: SubscriptionAccount): SubscriptionService;
   camera: CameraService;
   DatePicker: DatePicker;
   SignaturePad: SignaturePad;
