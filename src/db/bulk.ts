@@ -1,0 +1,26 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Executor } from './database';
+
+// Both functions pass their list as one JSON parameter. That avoids SQLite's limit on parameters
+// and the cost of binding each value across the native bridge.
+
+export function isAnyOf(column: SQLiteColumn, values: (string | number)[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Inserts `rows` in one statement, replacing any row with the same primary or unique key. */
+export async function replaceRows<Table extends SQLiteTable>(
+  db: Executor,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
+  const values = sql.raw(columns.map(([property]) => `value ->> '${property}'`).join(', '));
+  await db.run(
+    sql`replace into ${table} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`,
+  );
+}
