@@ -1,0 +1,15 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+export function TwoLineCell({ title, detail }: { title: string; detail?: ReactNode }) {
+  return (
+    <>
+      <Text size="sm" fw={600} lh={1.3} lineClamp={2} title={title}>
+        {title}
+      </Text>
+      <Text c="dimmed" fz={13} fw={500} lh={1.3} lineClamp={2}>
+        {detail}
+      </Text>
+    </>
+  );
+}

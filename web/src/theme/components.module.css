@@ -1,0 +1,46 @@
+/* Overrides for Mantine's components; theme.ts applies them. */
+
+.button {
+  --button-height-sm: 2.5rem;
+  --button-padding-x-sm: 1rem;
+  transition: background-color 120ms;
+}
+
+.inputWrapper {
+  --input-height-sm: 2.5rem;
+}
+
+.input::placeholder {
+  color: var(--color-secondary-text);
+}
+
+.inputLabel {
+  margin-bottom: 0.25rem;
+  font-weight: 600;
+}
+
+.inputError {
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+
+.menuItem {
+  padding: 0.5rem 0.75rem;
+  font-weight: 500;
+}
+
+.modalTitle {
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 700;
+  line-height: 1.25;
+  overflow-wrap: anywhere;
+}
+
+.segmentedControl {
+  background: var(--color-input);
+}
+
+.segmentedLabel,
+.tab {
+  font-weight: 600;
+}
