@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { RestockLine } from '../domain/report';
+import { AppText } from './AppText';
+import { RowCard } from './Card';
+import { formatBatchAndExpiry, formatQuantity } from './reportLabels';
+
+export function RestockList({ lines }: { lines: RestockLine[] }) {
+  return (
+    <RowCard>
+      {lines.map((line) => {
+        const details = formatBatchAndExpiry(line);
+        return (
+          <View key={line.id} accessible style={styles.line}>
+            <View style={styles.article}>
+              <AppText>{line.articleName}</AppText>
+              {details !== '' && <AppText variant="caption">{details}</AppText>}
+            </View>
+            <AppText variant="strong">{formatQuantity(line)}</AppText>
+          </View>
+        );
+      })}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 12, paddingHorizontal: 2, paddingVertical: 12 },
+  article: { flex: 1 },
+});
