@@ -1,0 +1,44 @@
+import json
+from typing import Any
+
+from vendseal.errors import InvalidError, TooLargeError
+from vendseal.sync.schemas import PushEntity
+
+MAX_ROWS = 500
+LIST_NAMES: dict[PushEntity, str] = {
+    "customer": "customers",
+    "article": "articles",
+    "machine": "machines",
+    "report": "reports",
+    "loginEvent": "loginEvents",
+}
+
+# The rows of each entity, not yet validated.
+PushedRows = dict[PushEntity, list[Any]]
+
+
+def parse_push_body(body: bytes) -> PushedRows:
+    try:
+        # Unlike orjson, json accepts a lone surrogate, which then fails only its own row.
+        document = json.loads(body)
+    except (ValueError, RecursionError) as error:
+        raise InvalidError("body: The JSON is malformed or nested too deeply.", "body") from error
+    if not isinstance(document, dict):
+        raise InvalidError("body: Input should be an object", "body")
+    if not document.keys() <= set(LIST_NAMES.values()):
+        raise InvalidError(f"body: The keys should be among {', '.join(LIST_NAMES.values())}")
+    for name, value in document.items():
+        if not isinstance(value, list):
+            raise InvalidError(f"{name}: Input should be an array", name)
+    row_count = sum(len(value) for value in document.values())
+    if row_count > MAX_ROWS:
+        raise TooLargeError(f"The push has {row_count} rows; the limit is {MAX_ROWS}.")
+    return {entity: document.get(name, []) for entity, name in LIST_NAMES.items()}
+
+
+def get_pushed_id(entity: PushEntity, row: object) -> str:
+    """Return the id of a row that may be malformed, in a form that is safe to send back."""
+    if entity == "report" and isinstance(row, dict):
+        row = row.get("content")
+    row_id = row.get("id") if isinstance(row, dict) else None
+    return row_id[:200].encode(errors="replace").decode() if isinstance(row_id, str) else ""
