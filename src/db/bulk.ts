@@ -3,7 +3,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from './database';
 
-// Both functions pass their list as one JSON parameter. That avoids SQLite's limit on parameters
+// `isAnyOf` and `replaceRows` pass their list as one JSON parameter. That avoids SQLite's limit on parameters
 // and the cost of binding each value across the native bridge.
 
 export function isAnyOf(column: SQLiteColumn, values: (string | number)[]): SQL {
@@ -22,5 +22,11 @@ export async function replaceRows<Table extends SQLiteTable>(
   const values = sql.raw(columns.map(([property]) => `value ->> '${property}'`).join(', '));
   await db.run(
     sql`replace into ${table} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`,
+  );
+}
+
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }

@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, isNull, or } from 'drizzle-orm';
 
 import type { LoginEvent } from '../domain/entities';
-import { sanitizeText } from '../domain/text';
+import { MAX_EMAIL_LENGTH } from '../domain/limits';
+import { sanitizeText, truncateText } from '../domain/text';
 import { isAnyOf } from './bulk';
 import type { DeviceStorage } from './deviceStorage';
 import { loginEvents } from './schema/device';
@@ -12,7 +13,11 @@ export async function recordLoginEvent(
   device: DeviceStorage,
   event: Omit<LoginEvent, 'deviceId'>,
 ): Promise<void> {
-  const row = { ...event, email: sanitizeText(event.email), deviceId: device.deviceId };
+  const row = {
+    ...event,
+    email: truncateText(sanitizeText(event.email), MAX_EMAIL_LENGTH),
+    deviceId: device.deviceId,
+  };
   await device.database.write((db) => db.insert(loginEvents).values(row));
 }
 
@@ -26,15 +31,13 @@ export function listLoginEvents(device: DeviceStorage): Promise<LoginEvent[]> {
 export function listUnpushedLoginEvents(
   device: DeviceStorage,
   userId: string,
-  limit: number,
 ): Promise<LoginEvent[]> {
   const isPushable = or(isNull(loginEvents.userId), eq(loginEvents.userId, userId));
   return device.database.read((db) =>
     db
       .select(eventColumns)
       .from(loginEvents)
-      .where(and(eq(isPushed, false), isPushable))
-      .limit(limit),
+      .where(and(eq(isPushed, false), isPushable)),
   );
 }
 

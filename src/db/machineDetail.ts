@@ -2,13 +2,15 @@ import type { Customer } from '../domain/entities';
 import type { ReportContent } from '../domain/report';
 import { selectCustomer } from './customers';
 import { findOpenDraftId } from './drafts';
+import { type MachineSummary, selectMachineSummary } from './machines';
 import {
   isReportOf,
   LATEST_VISIT_FIRST,
-  type MachineSummary,
-  selectMachineSummary,
-} from './machines';
-import { type ReportSummary, selectLastRestock, selectReports, summarizeReport } from './reports';
+  type ReportSummary,
+  selectLastRestock,
+  selectReports,
+  summarizeReport,
+} from './reports';
 import type { UserStorage } from './userStorage';
 
 const HISTORY_LENGTH = 20;

@@ -1,5 +1,5 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableColumns, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import { type Machine, stampEdit } from '../domain/entities';
 import { RuleError } from '../domain/ruleError';
@@ -8,6 +8,7 @@ import { isAnyOf } from './bulk';
 import { isMachineOf, selectCustomer } from './customers';
 import type { Executor, Page } from './database';
 import { editCatalog } from './outbox';
+import { isReportOf, LATEST_VISIT_FIRST } from './reports';
 import { customers, machines, reports } from './schema/user';
 import { type SearchRequest, searchRows } from './searchIndex';
 import type { UserStorage } from './userStorage';
@@ -18,14 +19,6 @@ export interface MachineSummary extends Machine {
   lastServiceAt: string | null;
   /** The last service had a removal task. */
   isRemoved: boolean;
-}
-
-export const LATEST_VISIT_FIRST = [reports.effectiveAt, reports.sealedAt, reports.id].map(desc);
-
-/** Matches the reports of a machine and of the machines that were merged into it. */
-export function isReportOf(machineId: string | SQLiteColumn): SQL {
-  return sql`${reports.machineId} in (
-    select ${machineId} union all select merged.id from machines merged where merged.merged_into_id = ${machineId})`;
 }
 
 function hasCode(code: string): SQL {

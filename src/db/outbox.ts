@@ -1,13 +1,19 @@
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { RuleError } from '../domain/ruleError';
+import { DEPENDENCY_ERROR_CODES } from '../domain/syncErrors';
 import { isAnyOf } from './bulk';
 import { type CatalogChange, groupCatalogRows, storeCatalogRows } from './catalog';
 import type { Executor } from './database';
+import { type StoredReport, storeReports } from './reports';
 import { outbox, type OutboxChange } from './schema/user';
 import type { UserStorage } from './userStorage';
 
-export const ENTITY_ORDER = { customer: 0, article: 1, machine: 2, report: 3 };
+/**
+ * Parents precede children. A new machine follows the edited ones: if it takes a code that an edit
+ * frees and arrives first, the server merges the two machines.
+ */
+export const PUSH_ORDER = { customer: 0, article: 1, machine: 2, newMachine: 3, report: 4 };
 
 export interface OutboxEntry {
   sequence: number;
@@ -19,18 +25,21 @@ export interface PushOutcome {
   entry: OutboxEntry;
   /** Null when the server accepted the change. */
   errorCode: string | null;
-  /** The server's version of the row, when it has one. */
-  storedChange: CatalogChange | null;
-}
-
-export function getRowId(change: OutboxChange): string {
-  return change.entity === 'report' ? change.row.content.id : change.row.id;
+  /** The server's version of a customer, article or machine, when it has one. */
+  storedChange?: CatalogChange;
+  /** An accepted report with its receive time and audit proof. */
+  storedReport?: StoredReport;
 }
 
 export async function enqueueChange(db: Executor, change: OutboxChange): Promise<void> {
-  const rowId = getRowId(change);
-  await db.delete(outbox).where(eq(outbox.rowId, rowId));
-  await db.insert(outbox).values({ rowId, entityOrder: ENTITY_ORDER[change.entity], change });
+  const rowId = change.entity === 'report' ? change.row.content.id : change.row.id;
+  const isNewMachine = change.entity === 'machine' && change.row.createdAt === change.row.updatedAt;
+  const [replaced] = await db
+    .delete(outbox)
+    .where(eq(outbox.rowId, rowId))
+    .returning({ pushOrder: outbox.pushOrder });
+  const pushOrder = replaced?.pushOrder ?? PUSH_ORDER[isNewMachine ? 'newMachine' : change.entity];
+  await db.insert(outbox).values({ rowId, pushOrder, change });
 }
 
 /** Stores and queues the change that `buildChange` returns, in one transaction. Resolves to the row's id. */
@@ -47,53 +56,80 @@ export function editCatalog(
   });
 }
 
-export function listPendingEntries(storage: UserStorage, limit: number): Promise<OutboxEntry[]> {
-  return storage.database.read((db) =>
+async function listSequences(storage: UserStorage, condition: SQL): Promise<number[]> {
+  const rows = await storage.database.read((db) =>
     db
-      .select({ sequence: outbox.sequence, rowId: outbox.rowId, change: outbox.change })
+      .select({ sequence: outbox.sequence })
       .from(outbox)
-      .where(isNull(outbox.errorCode))
-      .orderBy(outbox.entityOrder, outbox.sequence)
-      .limit(limit),
+      .where(condition)
+      .orderBy(outbox.pushOrder, outbox.sequence),
   );
+  return rows.map((row) => row.sequence);
+}
+
+export function listPendingSequences(storage: UserStorage): Promise<number[]> {
+  return listSequences(storage, isNull(outbox.errorCode));
+}
+
+/** The refused entries that may succeed now that other rows have arrived. */
+export function listBlockedSequences(storage: UserStorage): Promise<number[]> {
+  return listSequences(storage, isAnyOf(outbox.errorCode, DEPENDENCY_ERROR_CODES));
 }
 
 export function countPendingEntries(storage: UserStorage): Promise<number> {
   return storage.database.read((db) => db.$count(outbox, isNull(outbox.errorCode)));
 }
 
-/** Makes the changes that were refused with `errorCode` pending again. */
-export function requeueEntries(storage: UserStorage, errorCode: string): Promise<void> {
-  const isRefused = eq(outbox.errorCode, errorCode);
-  return storage.database.write(async (db) => {
-    if (await db.$count(outbox, isRefused))
-      await db.update(outbox).set({ errorCode: null }).where(isRefused);
-  });
+export function readEntries(storage: UserStorage, sequences: number[]): Promise<OutboxEntry[]> {
+  return storage.database.read((db) =>
+    db
+      .select({ sequence: outbox.sequence, rowId: outbox.rowId, change: outbox.change })
+      .from(outbox)
+      .where(isAnyOf(outbox.sequence, sequences))
+      .orderBy(outbox.pushOrder, outbox.sequence),
+  );
+}
+
+/** Those of `rowIds` with a local edit that the server has not answered. */
+export async function selectPendingRowIds(db: Executor, rowIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ rowId: outbox.rowId })
+    .from(outbox)
+    .where(and(isAnyOf(outbox.rowId, rowIds), isNull(outbox.errorCode)));
+  return new Set(rows.map((row) => row.rowId));
+}
+
+function hasSequenceOf(outcomes: PushOutcome[]): SQL {
+  return isAnyOf(
+    outbox.sequence,
+    outcomes.map(({ entry }) => entry.sequence),
+  );
 }
 
 /** Ignores the outcome for a row that was edited while its push was in flight, which stays pending. */
 export function applyPushOutcomes(storage: UserStorage, outcomes: PushOutcome[]): Promise<void> {
-  const listSequences = (subset: PushOutcome[]) => subset.map(({ entry }) => entry.sequence);
   return storage.database.write(async (db) => {
     const rows = await db
       .select({ sequence: outbox.sequence })
       .from(outbox)
-      .where(isAnyOf(outbox.sequence, listSequences(outcomes)));
+      .where(hasSequenceOf(outcomes));
     const currentSequences = new Set(rows.map((row) => row.sequence));
     const current = outcomes.filter(({ entry }) => currentSequences.has(entry.sequence));
 
-    const accepted = current.filter(({ errorCode }) => errorCode === null);
-    await db.delete(outbox).where(isAnyOf(outbox.sequence, listSequences(accepted)));
-    for (const { entry, errorCode, storedChange } of current) {
-      if (errorCode === null) continue;
+    await db.delete(outbox).where(hasSequenceOf(current.filter(({ errorCode }) => !errorCode)));
+    for (const { entry, errorCode, storedChange } of current.filter(({ errorCode }) => errorCode)) {
       await db
         .update(outbox)
-        .set({ errorCode, isReverted: storedChange !== null })
+        .set({ errorCode, isReverted: Boolean(storedChange) })
         .where(eq(outbox.sequence, entry.sequence));
     }
     await storeCatalogRows(
       db,
       groupCatalogRows(current.flatMap(({ storedChange }) => storedChange ?? [])),
+    );
+    await storeReports(
+      db,
+      current.flatMap(({ storedReport }) => storedReport ?? []),
     );
   });
 }

@@ -1,4 +1,5 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type {
   AuditProof,
@@ -11,7 +12,6 @@ import type {
 import { getEffectiveTime, hasTask } from '../domain/reportRules';
 import { replaceRows } from './bulk';
 import type { Executor, Page } from './database';
-import { isReportOf, LATEST_VISIT_FIRST } from './machines';
 import { reports, usedArticles } from './schema/user';
 import type { UserStorage } from './userStorage';
 
@@ -20,6 +20,7 @@ export interface StoredReport {
   contentHash: string;
   receivedAt: string | null;
   auditProof: AuditProof | null;
+  correctedById?: string | null;
 }
 
 export interface SealedReport extends StoredReport {
@@ -45,6 +46,14 @@ export interface ReportSummary {
   isCorrected: boolean;
 }
 
+export const LATEST_VISIT_FIRST = [reports.effectiveAt, reports.sealedAt, reports.id].map(desc);
+
+/** Matches the reports of a machine and of the machines that were merged into it. */
+export function isReportOf(machineId: string | SQLiteColumn): SQL {
+  return sql`${reports.machineId} in (
+    select ${machineId} union all select merged.id from machines merged where merged.merged_into_id = ${machineId})`;
+}
+
 /** Derived, so that a report cannot read as synced while its row or any file is still queued. */
 const SYNC_STATE = sql<SyncState>`(
   select case when count(error_code) > 0 then 'error' when count(*) > 0 then 'pending' else 'synced' end
@@ -53,9 +62,9 @@ const SYNC_STATE = sql<SyncState>`(
     union all
     select error_code from uploads where report_id = reports.id and +uploaded_at is null))`;
 
-const CORRECTED_BY_REPORT_ID = sql<string | null>`(
+const CORRECTED_BY_REPORT_ID = sql<string | null>`coalesce(reports.corrected_by_id, (
   select correction.id from reports correction where correction.corrects_report_id = reports.id
-  order by correction.effective_at desc limit 1)`;
+  order by correction.effective_at desc limit 1))`;
 
 export function selectReports(db: Executor, condition: SQL | undefined) {
   return db
@@ -90,20 +99,23 @@ export async function selectLastRestock(
 }
 
 export async function storeReports(db: Executor, storedReports: StoredReport[]): Promise<void> {
-  const rows = storedReports.map(({ content, contentHash, receivedAt, auditProof }) => ({
-    id: content.id,
-    machineId: content.machineId,
-    technicianId: content.technicianId,
-    correctsReportId: content.correctsReportId,
-    sealedAt: content.sealedAt,
-    effectiveAt: getEffectiveTime(content.sealedAt, receivedAt),
-    hasRestock: content.restockLines.length > 0,
-    hasRemoval: hasTask(content, 'removal'),
-    contentHash,
-    receivedAt,
-    auditProof,
-    content,
-  }));
+  const rows = storedReports.map(
+    ({ content, contentHash, receivedAt, auditProof, correctedById = null }) => ({
+      id: content.id,
+      machineId: content.machineId,
+      technicianId: content.technicianId,
+      correctsReportId: content.correctsReportId,
+      sealedAt: content.sealedAt,
+      effectiveAt: getEffectiveTime(content.sealedAt, receivedAt),
+      hasRestock: content.restockLines.length > 0,
+      hasRemoval: hasTask(content, 'removal'),
+      contentHash,
+      receivedAt,
+      auditProof,
+      correctedById,
+      content,
+    }),
+  );
   const articleIds = new Set(
     rows.flatMap(({ content }) => content.restockLines.map((line) => line.articleId)),
   );

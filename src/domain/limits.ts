@@ -1,4 +1,5 @@
 // Text lengths count code points, as the server does.
+export const MAX_EMAIL_LENGTH = 320;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 5000;
 export const MAX_SIGNER_NAME_LENGTH = 80;

@@ -1,5 +1,5 @@
-/** The server lacks a row that this one refers to. A retry succeeds once that row has arrived. */
-export const MISSING_REFERENCE = 'missing_reference';
+/** Refusals that the arrival of another row can resolve, so every sync sends these rows again. */
+export const DEPENDENCY_ERROR_CODES = ['missing_reference', 'customer_in_use', 'duplicate_code'];
 /** A queued file is not in the media directory. */
 export const MISSING_FILE = 'missing_file';
 /** The server refused an uploaded file. */
@@ -11,7 +11,7 @@ const REASONS: Record<string, string> = {
   duplicate_code: 'Another machine already has this code.',
   customer_in_use: "This customer has machines, so it can't be deleted.",
   hash_mismatch: 'This report no longer matches its seal.',
-  [MISSING_REFERENCE]:
+  missing_reference:
     "Its machine, customer or article hasn't reached the cloud yet. It is sent again once that has.",
   [MISSING_FILE]: 'A photo or signature is missing from this phone.',
   [REFUSED_FILE]: "The cloud didn't accept a photo or signature. It is still on this phone.",

@@ -90,10 +90,12 @@ export const reports = sqliteTable(
     contentHash: text('content_hash').notNull(),
     receivedAt: text('received_at'),
     auditProof: text('audit_proof', { mode: 'json' }).$type<AuditProof>(),
+    /** As the server reports it. The correction itself may not be on this phone. */
+    correctedById: text('corrected_by_id'),
     content: text('content', { mode: 'json' }).$type<ReportContent>().notNull(),
   },
   (table) => [
-    index('reports_by_machine').on(table.machineId, table.effectiveAt),
+    index('reports_by_machine').on(table.machineId, table.effectiveAt, table.sealedAt, table.id),
     index('reports_by_technician').on(table.technicianId, table.sealedAt),
     index('reports_by_corrected_report')
       .on(table.correctsReportId)
@@ -121,15 +123,15 @@ export const outbox = sqliteTable(
   {
     sequence: integer('sequence').primaryKey({ autoIncrement: true }),
     rowId: text('row_id').notNull().unique(),
-    /** The index of the entity in the push order, in which parents precede children. */
-    entityOrder: integer('entity_order').notNull(),
+    /** Lower values are pushed first. */
+    pushOrder: integer('push_order').notNull(),
     /** Null while the change is pending. */
     errorCode: text('error_code'),
     /** The change was refused, and the server's version has replaced the local row. */
     isReverted: integer('is_reverted', { mode: 'boolean' }).notNull().default(false),
     change: text('change', { mode: 'json' }).$type<OutboxChange>().notNull(),
   },
-  (table) => [index('outbox_by_push_order').on(table.errorCode, table.entityOrder)],
+  (table) => [index('outbox_by_push_order').on(table.errorCode, table.pushOrder)],
 );
 
 /** The files of the reports that were sealed on this phone, until they are pruned. */

@@ -54,14 +54,14 @@ CREATE INDEX `machines_by_merge_target` ON `machines` (`merged_into_id`) WHERE m
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`row_id` text NOT NULL,
-	`entity_order` integer NOT NULL,
+	`push_order` integer NOT NULL,
 	`error_code` text,
 	`is_reverted` integer DEFAULT false NOT NULL,
 	`change` text NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_row_id_unique` ON `outbox` (`row_id`);--> statement-breakpoint
-CREATE INDEX `outbox_by_push_order` ON `outbox` (`error_code`,`entity_order`);--> statement-breakpoint
+CREATE INDEX `outbox_by_push_order` ON `outbox` (`error_code`,`push_order`);--> statement-breakpoint
 CREATE TABLE `reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`machine_id` text NOT NULL,
@@ -74,10 +74,11 @@ CREATE TABLE `reports` (
 	`content_hash` text NOT NULL,
 	`received_at` text,
 	`audit_proof` text,
+	`corrected_by_id` text,
 	`content` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `reports_by_machine` ON `reports` (`machine_id`,`effective_at`);--> statement-breakpoint
+CREATE INDEX `reports_by_machine` ON `reports` (`machine_id`,`effective_at`,`sealed_at`,`id`);--> statement-breakpoint
 CREATE INDEX `reports_by_technician` ON `reports` (`technician_id`,`sealed_at`);--> statement-breakpoint
 CREATE INDEX `reports_by_corrected_report` ON `reports` (`corrects_report_id`) WHERE corrects_report_id is not null;--> statement-breakpoint
 CREATE TABLE `search_terms` (
