@@ -349,6 +349,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/office/archive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Archive */
+        get: operations["download_archive"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/office/reports": {
         parameters: {
             query?: never;
@@ -520,10 +537,508 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/office/insights/visits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Visit Series */
+        get: operations["get_visit_series"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/workers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Worker Activity */
+        get: operations["list_worker_activity"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/machines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Machine Activity */
+        get: operations["list_machine_activity"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/articles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Article Totals */
+        get: operations["list_article_totals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/restocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Restock Totals */
+        get: operations["list_restock_totals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/unserviced": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Unserviced Machines */
+        get: operations["list_unserviced_machines"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/insights/{name}/export.{extension}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Insight */
+        get: operations["export_insight"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/draft": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Invoice Draft */
+        get: operations["get_invoice_draft"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/draft/customers/{customer_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Draft Statement */
+        get: operations["get_draft_statement"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/batches": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Invoice Batches */
+        get: operations["list_invoice_batches"];
+        put?: never;
+        /** Create Invoice Batch */
+        post: operations["create_invoice_batch"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/batches/{batch_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Invoice Batch */
+        get: operations["get_invoice_batch"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/batches/{batch_id}/customers/{customer_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Batch Statement */
+        get: operations["get_batch_statement"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/batches/{batch_id}/files/{name}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Invoice File */
+        get: operations["download_invoice_file"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/invoicing/batches/{batch_id}/void": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Void Invoice Batch */
+        post: operations["void_invoice_batch"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/customers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Customers */
+        get: operations["list_customers"];
+        put?: never;
+        /** Create Customer */
+        post: operations["create_customer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/customers/{customer_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Customer */
+        get: operations["get_customer"];
+        /** Update Customer */
+        put: operations["update_customer"];
+        post?: never;
+        /** Delete Customer */
+        delete: operations["delete_customer"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/machines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Machines */
+        get: operations["list_machines"];
+        put?: never;
+        /** Create Machine */
+        post: operations["create_machine"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/machines/labels": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Machine Labels */
+        get: operations["download_machine_labels"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/machines/{machine_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Machine */
+        get: operations["get_machine"];
+        /** Update Machine */
+        put: operations["update_machine"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/articles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Articles */
+        get: operations["list_articles"];
+        put?: never;
+        /** Create Article */
+        post: operations["create_article"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/articles/{article_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Article */
+        get: operations["get_article"];
+        /** Update Article */
+        put: operations["update_article"];
+        post?: never;
+        /**
+         * Delete Article
+         * @description An article that a report uses is archived instead, and comes back without `deletedAt`.
+         */
+        delete: operations["delete_article"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/team/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Members */
+        get: operations["list_members"];
+        put?: never;
+        /** Add Member */
+        post: operations["add_member"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/team/members/{user_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change Member Access */
+        patch: operations["change_member_access"];
+        trace?: never;
+    };
+    "/api/office/team/logins": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Logins */
+        get: operations["list_logins"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/audit/entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Audit Entries */
+        get: operations["list_audit_entries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/office/audit/verification": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Run Audit Verification
+         * @description Stream the progress as JSON Lines. A stream that ends without a `result` was interrupted.
+         */
+        post: operations["run_audit_verification"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * AccessChange
+         * @description An absent field keeps its value, so a role change never undoes another admin's deactivation.
+         */
+        AccessChange: {
+            role?: components["schemas"]["Role"] | null;
+            /** Isactive */
+            isActive?: boolean | null;
+        };
+        /** ArticleEdit */
+        ArticleEdit: {
+            /**
+             * Expectedupdatedat
+             * Format: date-time
+             */
+            expectedUpdatedAt: string;
+            /** Name */
+            name: string;
+            /** Sku */
+            sku?: string | null;
+            unit: components["schemas"]["Unit"];
+            /**
+             * Archived
+             * @default false
+             */
+            archived?: boolean;
+        };
+        /** ArticleFields */
+        ArticleFields: {
+            /** Name */
+            name: string;
+            /** Sku */
+            sku?: string | null;
+            unit: components["schemas"]["Unit"];
+            /**
+             * Archived
+             * @default false
+             */
+            archived?: boolean;
+        };
         /** ArticleInput */
         ArticleInput: {
             /**
@@ -583,12 +1098,157 @@ export interface components {
             /** Deletedat */
             deletedAt: string | null;
         };
+        /** ArticleTotal */
+        ArticleTotal: {
+            /**
+             * Articleid
+             * Format: uuid
+             */
+            articleId: string;
+            /** Name */
+            name: string;
+            /** Sku */
+            sku: string | null;
+            unit: components["schemas"]["Unit"];
+            /** Quantity */
+            quantity: number;
+        };
+        /**
+         * AuditEntity
+         * @enum {string}
+         */
+        AuditEntity: "report" | "customer" | "machine" | "article" | "user" | "subscription" | "invoice_batch";
+        /** AuditFinding */
+        AuditFinding: {
+            kind: components["schemas"]["ProblemKind"];
+            /** Entity */
+            entity: string;
+            /** Identifier */
+            identifier: string;
+            /** Recordname */
+            recordName: string | null;
+            /** Reportid */
+            reportId: string | null;
+        };
+        /** AuditItem */
+        AuditItem: {
+            /** Sequence */
+            sequence: number;
+            /** Entity */
+            entity: string;
+            /**
+             * Entityid
+             * Format: uuid
+             */
+            entityId: string;
+            /** Action */
+            action: string;
+            /** Recordname */
+            recordName: string | null;
+            /** Actorname */
+            actorName: string | null;
+            /**
+             * Recordedat
+             * Format: date-time
+             */
+            recordedAt: string;
+            /** Contenthash */
+            contentHash: string;
+            /** Chainvalue */
+            chainValue: string;
+        };
         /** AuditProof */
         AuditProof: {
             /** Sequence */
             sequence: number;
             /** Chainvalue */
             chainValue: string;
+        };
+        /** BatchDetail */
+        BatchDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: number;
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Customername */
+            customerName: string | null;
+            /** Reportcount */
+            reportCount: number;
+            /** Reversalcount */
+            reversalCount: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Createdbyname */
+            createdByName: string;
+            /** Voidedat */
+            voidedAt: string | null;
+            /** Voidedbyname */
+            voidedByName: string | null;
+            /** Customers */
+            customers: components["schemas"]["StatementSummary"][];
+        };
+        /** BatchItem */
+        BatchItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: number;
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Customername */
+            customerName: string | null;
+            /** Reportcount */
+            reportCount: number;
+            /** Reversalcount */
+            reversalCount: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Createdbyname */
+            createdByName: string;
+            /** Voidedat */
+            voidedAt: string | null;
+            /** Voidedbyname */
+            voidedByName: string | null;
+        };
+        /** BatchReference */
+        BatchReference: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: number;
         };
         /**
          * ClockFlag
@@ -611,6 +1271,45 @@ export interface components {
             /** Logineventid */
             loginEventId?: string | null;
         };
+        /** CountedPage[ArticleRow] */
+        CountedPage_ArticleRow_: {
+            /** Items */
+            items: components["schemas"]["ArticleRow"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Totalcount */
+            totalCount: number;
+        };
+        /** CountedPage[CustomerItem] */
+        CountedPage_CustomerItem_: {
+            /** Items */
+            items: components["schemas"]["CustomerItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Totalcount */
+            totalCount: number;
+        };
+        /** CountedPage[MachineItem] */
+        CountedPage_MachineItem_: {
+            /** Items */
+            items: components["schemas"]["MachineItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Totalcount */
+            totalCount: number;
+        };
         /** CreatedShareLink */
         CreatedShareLink: {
             /**
@@ -627,6 +1326,41 @@ export interface components {
              * Format: date-time
              */
             expiresAt: string;
+        };
+        /** CustomerEdit */
+        CustomerEdit: {
+            /**
+             * Expectedupdatedat
+             * Format: date-time
+             */
+            expectedUpdatedAt: string;
+            /** Name */
+            name: string;
+            /** Contactname */
+            contactName?: string | null;
+            /** Phone */
+            phone?: string | null;
+            /** Email */
+            email?: string | null;
+            /** Billingref */
+            billingRef?: string | null;
+            /** Notes */
+            notes?: string | null;
+        };
+        /** CustomerFields */
+        CustomerFields: {
+            /** Name */
+            name: string;
+            /** Contactname */
+            contactName?: string | null;
+            /** Phone */
+            phone?: string | null;
+            /** Email */
+            email?: string | null;
+            /** Billingref */
+            billingRef?: string | null;
+            /** Notes */
+            notes?: string | null;
         };
         /** CustomerInput */
         CustomerInput: {
@@ -659,6 +1393,45 @@ export interface components {
             notes?: string | null;
             /** Deletedat */
             deletedAt?: string | null;
+        };
+        /** CustomerItem */
+        CustomerItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Name */
+            name: string;
+            /** Contactname */
+            contactName: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Email */
+            email: string | null;
+            /** Billingref */
+            billingRef: string | null;
+            /** Notes */
+            notes: string | null;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Machinecount */
+            machineCount: number;
         };
         /** CustomerRow */
         CustomerRow: {
@@ -721,6 +1494,11 @@ export interface components {
             serverTime: string;
             plan: components["schemas"]["Plan"];
         };
+        /**
+         * EntryKind
+         * @enum {string}
+         */
+        EntryKind: "charge" | "late" | "correction" | "reversal";
         /** ErrorBody */
         ErrorBody: {
             /** Code */
@@ -730,6 +1508,23 @@ export interface components {
             /** Field */
             field?: string | null;
         };
+        /** GoodsLine */
+        GoodsLine: {
+            /**
+             * Articleid
+             * Format: uuid
+             */
+            articleId: string;
+            /** Name */
+            name: string;
+            /** Sku */
+            sku: string | null;
+            unit: components["schemas"]["Unit"];
+            /** Quantity */
+            quantity: number;
+            /** Reportcount */
+            reportCount: number;
+        };
         /** Health */
         Health: {
             /**
@@ -737,6 +1532,45 @@ export interface components {
              * @constant
              */
             status: "ok";
+        };
+        /**
+         * InsightName
+         * @enum {string}
+         */
+        InsightName: "visits" | "workers" | "machines" | "articles" | "restocks" | "unserviced";
+        /**
+         * Interval
+         * @enum {string}
+         */
+        Interval: "day" | "week" | "month" | "year";
+        /** InvoiceDraft */
+        InvoiceDraft: {
+            /** Customers */
+            customers: components["schemas"]["StatementSummary"][];
+            /** Earlierreportcount */
+            earlierReportCount: number;
+            /** Earliestday */
+            earliestDay: string | null;
+        };
+        /**
+         * InvoiceFileName
+         * @enum {string}
+         */
+        InvoiceFileName: "batch.xlsx" | "lines.csv" | "reports.csv";
+        /** InvoiceScope */
+        InvoiceScope: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Customerid */
+            customerId?: string | null;
         };
         /**
          * LinkState
@@ -763,11 +1597,94 @@ export interface components {
             at: string;
             outcome: components["schemas"]["LoginOutcome"];
         };
+        /** LoginItem */
+        LoginItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            /** Email */
+            email: string;
+            /** Deviceid */
+            deviceId: string;
+            kind: components["schemas"]["SessionKind"];
+            outcome: components["schemas"]["LoginOutcome"];
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Isdevicereported */
+            isDeviceReported: boolean;
+        };
         /**
          * LoginOutcome
          * @enum {string}
          */
         LoginOutcome: "success" | "failure";
+        /** MachineActivity */
+        MachineActivity: {
+            /**
+             * Machineid
+             * Format: uuid
+             */
+            machineId: string;
+            /** Code */
+            code: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /** Customername */
+            customerName: string;
+            /** Visitcount */
+            visitCount: number;
+            /** Taskcount */
+            taskCount: number;
+            /** Taskcounts */
+            taskCounts: {
+                [key: string]: number;
+            };
+        };
+        /** MachineEdit */
+        MachineEdit: {
+            /**
+             * Expectedupdatedat
+             * Format: date-time
+             */
+            expectedUpdatedAt: string;
+            /** Qrcode */
+            qrCode: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Installedat */
+            installedAt?: string | null;
+        };
+        /** MachineFields */
+        MachineFields: {
+            /** Qrcode */
+            qrCode: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Installedat */
+            installedAt?: string | null;
+        };
         /** MachineInput */
         MachineInput: {
             /**
@@ -796,6 +1713,52 @@ export interface components {
             customerId: string;
             /** Installedat */
             installedAt?: string | null;
+        };
+        /** MachineItem */
+        MachineItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Orgid
+             * Format: uuid
+             */
+            orgId: string;
+            /** Qrcode */
+            qrCode: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Installedat */
+            installedAt: string | null;
+            /** Mergedintoid */
+            mergedIntoId: string | null;
+            /** Lastservicereportid */
+            lastServiceReportId: string | null;
+            /** Lastrestockreportid */
+            lastRestockReportId: string | null;
+            /** Customername */
+            customerName: string;
+            /** Lastserviceat */
+            lastServiceAt: string | null;
+            /** Isremoved */
+            isRemoved: boolean;
         };
         /** MachineRow */
         MachineRow: {
@@ -847,6 +1810,14 @@ export interface components {
             reportId?: string | null;
             filter?: components["schemas"]["ReportFilter"] | null;
         };
+        /** NewUser */
+        NewUser: {
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            role: components["schemas"]["Role"];
+        };
         /** OfficeSession */
         OfficeSession: {
             user: components["schemas"]["UserProfile"];
@@ -879,6 +1850,50 @@ export interface components {
             options: components["schemas"]["Option"][];
             selected: components["schemas"]["Option"] | null;
         };
+        /** Page[AuditItem] */
+        Page_AuditItem_: {
+            /** Items */
+            items: components["schemas"]["AuditItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Page[BatchItem] */
+        Page_BatchItem_: {
+            /** Items */
+            items: components["schemas"]["BatchItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Page[LoginItem] */
+        Page_LoginItem_: {
+            /** Items */
+            items: components["schemas"]["LoginItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Page[MachineActivity] */
+        Page_MachineActivity_: {
+            /** Items */
+            items: components["schemas"]["MachineActivity"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
         /** Page[ReportListItem] */
         Page_ReportListItem_: {
             /** Items */
@@ -890,10 +1905,43 @@ export interface components {
             /** Hasmore */
             hasMore: boolean;
         };
+        /** Page[RestockTotal] */
+        Page_RestockTotal_: {
+            /** Items */
+            items: components["schemas"]["RestockTotal"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
         /** Page[ShareLinkItem] */
         Page_ShareLinkItem_: {
             /** Items */
             items: components["schemas"]["ShareLinkItem"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Page[UnservicedMachine] */
+        Page_UnservicedMachine_: {
+            /** Items */
+            items: components["schemas"]["UnservicedMachine"][];
+            /** Page */
+            page: number;
+            /** Pagesize */
+            pageSize: number;
+            /** Hasmore */
+            hasMore: boolean;
+        };
+        /** Page[WorkerActivity] */
+        Page_WorkerActivity_: {
+            /** Items */
+            items: components["schemas"]["WorkerActivity"][];
             /** Page */
             page: number;
             /** Pagesize */
@@ -923,6 +1971,11 @@ export interface components {
             /** Contact */
             contact: string | null;
         };
+        /**
+         * ProblemKind
+         * @enum {string}
+         */
+        ProblemKind: "altered" | "missing" | "unaudited";
         /** PullResponse */
         PullResponse: {
             /** Customers */
@@ -1055,6 +2108,7 @@ export interface components {
             originalId: string | null;
             /** Correctionid */
             correctionId: string | null;
+            invoiceBatch?: components["schemas"]["BatchReference"] | null;
         };
         /** ReportFilter */
         ReportFilter: {
@@ -1168,11 +2222,44 @@ export interface components {
             /** Expiry */
             expiry: string | null;
         };
+        /** RestockTotal */
+        RestockTotal: {
+            /**
+             * Articleid
+             * Format: uuid
+             */
+            articleId: string;
+            /** Name */
+            name: string;
+            /** Sku */
+            sku: string | null;
+            unit: components["schemas"]["Unit"];
+            /** Quantity */
+            quantity: number;
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Customername */
+            customerName: string;
+        };
         /**
          * Role
          * @enum {string}
          */
         Role: "technician" | "admin";
+        /** ServiceLine */
+        ServiceLine: {
+            taskType: components["schemas"]["TaskType"];
+            /** Quantity */
+            quantity: number;
+        };
+        /**
+         * SessionKind
+         * @enum {string}
+         */
+        SessionKind: "phone" | "office";
         /** SetupProgress */
         SetupProgress: {
             /** Hascustomers */
@@ -1256,10 +2343,79 @@ export interface components {
             /** Sha256 */
             sha256: string;
         };
+        /**
+         * Statement
+         * @description What one customer is billed for.
+         */
+        Statement: {
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Customername */
+            customerName: string;
+            /** Billingref */
+            billingRef: string | null;
+            /** Reportcount */
+            reportCount: number;
+            /** Latecount */
+            lateCount: number;
+            /** Reversalcount */
+            reversalCount: number;
+            /** Goods */
+            goods: components["schemas"]["GoodsLine"][];
+            /** Services */
+            services: components["schemas"]["ServiceLine"][];
+            /** Reports */
+            reports: components["schemas"]["SupportingReport"][];
+        };
+        /** StatementSummary */
+        StatementSummary: {
+            /**
+             * Customerid
+             * Format: uuid
+             */
+            customerId: string;
+            /** Customername */
+            customerName: string;
+            /** Billingref */
+            billingRef: string | null;
+            /** Reportcount */
+            reportCount: number;
+            /** Latecount */
+            lateCount: number;
+            /** Reversalcount */
+            reversalCount: number;
+        };
         /** StoredMedia */
         StoredMedia: {
             /** Remotekey */
             remoteKey: string;
+        };
+        /** SupportingReport */
+        SupportingReport: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["EntryKind"];
+            /**
+             * Serviceat
+             * Format: date-time
+             */
+            serviceAt: string;
+            /** Machinecode */
+            machineCode: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /** Technicianname */
+            technicianName: string;
+            /** Tasktypes */
+            taskTypes: components["schemas"]["TaskType"][];
+            /** Contenthash */
+            contentHash: string;
         };
         /** TaskContent */
         TaskContent: {
@@ -1274,11 +2430,48 @@ export interface components {
          * @enum {string}
          */
         TaskType: "cleaning" | "installation" | "refill" | "repair" | "inspection" | "removal" | "other";
+        /** TeamMember */
+        TeamMember: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            role: components["schemas"]["Role"];
+            /** Isowner */
+            isOwner: boolean;
+            /** Isactive */
+            isActive: boolean;
+            /** Lastsyncat */
+            lastSyncAt: string | null;
+        };
         /**
          * Unit
          * @enum {string}
          */
         Unit: "piece" | "box" | "kg";
+        /** UnservicedMachine */
+        UnservicedMachine: {
+            /**
+             * Machineid
+             * Format: uuid
+             */
+            machineId: string;
+            /** Code */
+            code: string;
+            /** Locationlabel */
+            locationLabel: string;
+            /** Customername */
+            customerName: string;
+            /** Lastserviceat */
+            lastServiceAt: string | null;
+            /** Daycount */
+            dayCount: number;
+        };
         /** UserProfile */
         UserProfile: {
             /**
@@ -1298,6 +2491,63 @@ export interface components {
             orgId: string;
             /** Orgname */
             orgName: string;
+        };
+        /** VerificationResult */
+        VerificationResult: {
+            /** Problemcount */
+            problemCount: number;
+            /** Findings */
+            findings: components["schemas"]["AuditFinding"][];
+        };
+        /**
+         * VerificationUpdate
+         * @description `checked` and `total` count entries and files. Only the last update has a `result`.
+         */
+        VerificationUpdate: {
+            /** Checked */
+            checked: number;
+            /** Total */
+            total: number;
+            result: components["schemas"]["VerificationResult"] | null;
+        };
+        /** VisitBucket */
+        VisitBucket: {
+            /**
+             * From
+             * Format: date
+             */
+            from: string;
+            /**
+             * To
+             * Format: date
+             */
+            to: string;
+            /** Visitcount */
+            visitCount: number;
+        };
+        /** VisitSeries */
+        VisitSeries: {
+            interval: components["schemas"]["Interval"];
+            /** Buckets */
+            buckets: components["schemas"]["VisitBucket"][];
+        };
+        /** WorkerActivity */
+        WorkerActivity: {
+            /** Visitcount */
+            visitCount: number;
+            /** Taskcount */
+            taskCount: number;
+            /** Taskcounts */
+            taskCounts: {
+                [key: string]: number;
+            };
+            /**
+             * Technicianid
+             * Format: uuid
+             */
+            technicianId: string;
+            /** Name */
+            name: string;
         };
     };
     responses: never;
@@ -2034,6 +3284,33 @@ export interface operations {
             };
         };
     };
+    download_archive: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
     list_reports: {
         parameters: {
             query?: {
@@ -2393,6 +3670,1176 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_visit_series: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitSeries"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_worker_activity: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_WorkerActivity_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_machine_activity: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_MachineActivity_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_article_totals: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArticleTotal"][];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_restock_totals: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_RestockTotal_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_unserviced_machines: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_UnservicedMachine_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    export_insight: {
+        parameters: {
+            query?: {
+                page?: number;
+                from?: string | null;
+                to?: string | null;
+                customerId?: string | null;
+            };
+            header?: never;
+            path: {
+                name: components["schemas"]["InsightName"];
+                extension: "csv" | "xlsx";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_invoice_draft: {
+        parameters: {
+            query: {
+                from: string;
+                to: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InvoiceDraft"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_draft_statement: {
+        parameters: {
+            query: {
+                from: string;
+                to: string;
+            };
+            header?: never;
+            path: {
+                customer_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Statement"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_invoice_batches: {
+        parameters: {
+            query?: {
+                page?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_BatchItem_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_invoice_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InvoiceScope"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchReference"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_invoice_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                batch_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BatchDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_batch_statement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                customer_id: string;
+                batch_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Statement"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    download_invoice_file: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                name: components["schemas"]["InvoiceFileName"];
+                batch_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    void_invoice_batch: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                batch_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_customers: {
+        parameters: {
+            query?: {
+                page?: number;
+                text?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CountedPage_CustomerItem_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_customer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CustomerFields"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CustomerRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_customer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                customer_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CustomerRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_customer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                customer_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CustomerEdit"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CustomerRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_customer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                customer_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_machines: {
+        parameters: {
+            query?: {
+                page?: number;
+                text?: string;
+                customerId?: string | null;
+                machineId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CountedPage_MachineItem_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_machine: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MachineFields"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MachineRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    download_machine_labels: {
+        parameters: {
+            query?: {
+                text?: string;
+                customerId?: string | null;
+                machineId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_machine: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                machine_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MachineRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_machine: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                machine_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MachineEdit"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MachineRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_articles: {
+        parameters: {
+            query?: {
+                page?: number;
+                text?: string;
+                archived?: boolean | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CountedPage_ArticleRow_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_article: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ArticleFields"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArticleRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_article: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                article_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArticleRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_article: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                article_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ArticleEdit"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArticleRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_article: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                article_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ArticleRow"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_members: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMember"][];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    add_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewUser"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMember"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    change_member_access: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AccessChange"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMember"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_logins: {
+        parameters: {
+            query?: {
+                page?: number;
+                userId?: string | null;
+                outcome?: components["schemas"]["LoginOutcome"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_LoginItem_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_audit_entries: {
+        parameters: {
+            query?: {
+                page?: number;
+                entity?: components["schemas"]["AuditEntity"] | null;
+                sequence?: number | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AuditItem_"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    run_audit_verification: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/jsonl": unknown;
+                };
             };
             /** @description Error */
             default: {

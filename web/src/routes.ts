@@ -6,7 +6,18 @@ import { SessionGate } from './session/SessionGate';
 
 const officeRoutes: RouteObject[] = [
   { index: true, loader: () => redirect('/reports') },
-  // { path: 'team', lazy: { Component: async () => (await import('./pages/team/TeamPage')).TeamPage } },
+  {
+    path: 'reports',
+    lazy: { Component: async () => (await import('./pages/reports/ReportsPage')).ReportsPage },
+  },
+  {
+    path: 'reports/:reportId',
+    lazy: { Component: async () => (await import('./pages/reportDetail/ReportPage')).ReportPage },
+  },
+  {
+    path: 'links',
+    lazy: { Component: async () => (await import('./pages/links/LinksPage')).LinksPage },
+  },
   { path: '*', Component: NotFoundPage },
 ];
 
@@ -15,6 +26,10 @@ export const routes: RouteObject[] = [
     ErrorBoundary: CrashPage,
     HydrateFallback: LoadingState,
     children: [
+      {
+        path: 'shared',
+        lazy: { Component: async () => (await import('./pages/shared/SharedPage')).SharedPage },
+      },
       { Component: SessionGate, children: [{ ErrorBoundary: CrashPage, children: officeRoutes }] },
     ],
   },

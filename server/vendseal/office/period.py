@@ -1,12 +1,12 @@
 """Ranges of days in an organization's time zone."""
 
 from datetime import date, datetime, time, timedelta
-from typing import Annotated
+from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends
 from pydantic import Field, ValidationInfo, field_validator
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func
 
 from vendseal.auth.dependencies import CurrentAdmin
 from vendseal.schemas import WireModel
@@ -32,6 +32,11 @@ class Period(WireModel):
 
 def get_day_start(day: date, time_zone: ZoneInfo) -> datetime:
     return datetime.combine(day, time.min, time_zone)
+
+
+def to_local_day(column: SQLColumnExpression[Any], time_zone: ZoneInfo) -> ColumnElement[date]:
+    # Without the POSIX colon, PostgreSQL reads a name such as CET as a fixed offset.
+    return func.timezone(f":{time_zone.key}", column).cast(Date)
 
 
 def build_period_conditions(

@@ -105,13 +105,9 @@ def count_rows(session: Session, scope: Conditions, query: ReportExportQuery) ->
     return session.scalar(select(func.sum(counts.c.row_count))) or 0
 
 
-def export_report_rows(
-    session: Session,
-    services: Services,
-    scope: Conditions,
-    query: ReportExportQuery,
-    time_zone: ZoneInfo,
-) -> StreamingResponse:
+def create_report_table(
+    services: Services, scope: Conditions, query: ReportExportQuery, time_zone: ZoneInfo
+) -> Table[ExportRow]:
     statement = (
         select(
             Report.content,
@@ -125,9 +121,20 @@ def export_report_rows(
     )
     title = "Restock lines" if query.rows == "lines" else "Reports"
     rows = iterate_rows(services, statement, query)
+    return Table(title, build_columns(query, time_zone), rows, time_zone)
+
+
+def export_report_rows(
+    session: Session,
+    services: Services,
+    scope: Conditions,
+    query: ReportExportQuery,
+    time_zone: ZoneInfo,
+) -> StreamingResponse:
+    table = create_report_table(services, scope, query, time_zone)
     return create_export_response(
-        Table(title, build_columns(query, time_zone), rows, time_zone),
+        table,
         query.format,
-        file_stem=f"{title.lower()} {services.clock().astimezone(time_zone).date()}",
+        file_stem=f"{table.title.lower()} {services.clock().astimezone(time_zone).date()}",
         row_count=count_rows(session, scope, query) if query.format == "xlsx" else 0,
     )

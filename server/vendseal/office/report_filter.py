@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 from pydantic import Field
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
+from vendseal.invoicing.status import is_in_batch
 from vendseal.office.period import Period, build_period_conditions
 from vendseal.reports.content import TaskType
 from vendseal.reports.models import Report
@@ -50,6 +51,8 @@ def build_report_conditions(
         conditions.append(Report.technician_id == report_filter.technician_id)
     if report_filter.article_id:
         conditions.append(Report.article_ids.contains([report_filter.article_id]))
+    if report_filter.invoice_batch_id:
+        conditions.append(is_in_batch(report_filter.invoice_batch_id))
     if report_filter.task:
         conditions.append(Report.task_types.contains([report_filter.task.value]))
     if report_filter.latest_only:

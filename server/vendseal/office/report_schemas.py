@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from vendseal.exports.responses import ExportFormat
+from vendseal.invoicing.schemas import BatchReference
 from vendseal.office.paging import PageQuery
 from vendseal.office.report_filter import ReportFilter
 from vendseal.reports.content import ReportContent, TaskType
@@ -61,6 +62,8 @@ class ReportDetail(WireModel):
     # Each is None unless the caller may open that report.
     original_id: UUID | None
     correction_id: UUID | None
+    # The batch that bills the report. A share link never shows it.
+    invoice_batch: BatchReference | None = None
 
 
 class ReportTotals(WireModel):

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from vendseal.invoicing.status import is_not_yet_invoiced
 from vendseal.machines.models import Machine
 from vendseal.office.report_filter import Conditions
 from vendseal.office.report_schemas import ReportTotals
@@ -22,7 +23,7 @@ def compute_report_totals(session: Session, org_id: UUID, conditions: Conditions
         .group_by(Report.machine_id)
         .subquery()
     )
-    not_invoiced_count = select(func.count(Report.id)).where(*conditions, is_latest)
+    not_invoiced_count = select(func.count(Report.id)).where(*conditions, is_not_yet_invoiced(org_id))
     machine_count = select(func.count()).where(
         Machine.org_id == org_id, Machine.merged_into_id.is_(None)
     )

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from vendseal.auth.dependencies import CurrentAdmin
 from vendseal.dependencies import ServicesDep, SessionDep
+from vendseal.invoicing.status import find_invoice_batches
 from vendseal.media.service import MediaKey
 from vendseal.office import report_queries
 from vendseal.office.paging import Page
@@ -68,9 +69,11 @@ def export_reports(
 
 @router.get("/{report_id}")
 def get_report_detail(
-    report_id: UUID, scope: OrganizationScope, session: SessionDep
+    report_id: UUID, scope: OrganizationScope, admin: CurrentAdmin, session: SessionDep
 ) -> ReportDetail:
-    return report_queries.load_report_detail(session, scope, report_id)
+    detail = report_queries.load_report_detail(session, scope, report_id)
+    detail.invoice_batch = find_invoice_batches(session, admin.org_id, [report_id]).get(report_id)
+    return detail
 
 
 @router.get("/{report_id}/pdf", response_class=Response)

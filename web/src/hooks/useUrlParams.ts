@@ -1,4 +1,4 @@
-import { useSearchParams } from 'react-router';
+import { useLocation, useNavigate } from 'react-router';
 
 export type UrlParams = Partial<Record<string, string>>;
 
@@ -7,11 +7,13 @@ export type UrlParams = Partial<Record<string, string>>;
  * and returns to the first page unless it sets `page`.
  */
 export function useUrlParams() {
-  const [searchParams, setSearchParams] = useSearchParams();
-  const params: UrlParams = Object.fromEntries(searchParams);
+  const { search, hash } = useLocation();
+  const navigate = useNavigate();
+  const params: UrlParams = Object.fromEntries(new URLSearchParams(search));
 
   function updateParams(changes: object): void {
-    setSearchParams(toSearchParams({ ...params, page: undefined, ...changes }), { replace: true });
+    const nextParams = toSearchParams({ ...params, page: undefined, ...changes });
+    void navigate({ search: nextParams.toString(), hash }, { replace: true });
   }
 
   return [params, updateParams] as const;

@@ -13,6 +13,10 @@
   padding: 1.875rem 2rem 2.5rem;
 }
 
+.withoutSidebar {
+  max-width: 76rem;
+}
+
 .sidebar {
   position: sticky;
   top: 0;
