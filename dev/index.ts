@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/infrastructure';
 import { setUpBrowserPreview } from './browser/preview';
 import { DevApp } from './controls/DevApp';
-import { createDevServerClient } from './devServer';
+import { createDevServerClient } from './devServerClient';
 import { createFakeStore } from './subscription/fakeStore';
 
 const deviceServices = createDeviceServices(process.env.EXPO_PUBLIC_API_URL);
@@ -15,9 +15,9 @@ const preview = Platform.OS === 'web' ? setUpBrowserPreview(deviceServices) : nu
 const platformServices = preview?.services ?? deviceServices;
 
 const devServer = createDevServerClient(platformServices.apiUrl);
-const store = createFakeStore(devServer.writeExpiry);
+const store = createFakeStore(devServer.setSubscription);
 const services = { ...platformServices, createSubscriptionService: store.createService };
-const controls = { store, fetchLastCode: devServer.fetchLastCode, ...preview?.controls };
+const controls = { store, getLastCode: devServer.getLastCode, ...preview?.controls };
 
 // Browser tests script the same controls that the overlay shows.
 Object.assign(globalThis, { vendsealDev: controls });

@@ -42,7 +42,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function DevPanel({ controls: { store, fetchLastCode, camera, network }, onClose }: Props) {
+export function DevPanel({ controls: { store, getLastCode, camera, network }, onClose }: Props) {
   const backgroundColor = usePalette().background;
   const [message, setMessage] = useState<string | null>(null);
   // The stand-ins are mutable objects outside React.
@@ -69,7 +69,7 @@ export function DevPanel({ controls: { store, fetchLastCode, camera, network }, 
         <ChoiceRow
           title="Last sign-in code"
           choices={TEST_LOGINS}
-          onChoose={(email) => showResult(fetchLastCode(email).then((code) => `Code: ${code}`))}
+          onChoose={(email) => showResult(getLastCode(email).then((code) => `Code: ${code}`))}
         />
         <ChoiceRow
           title="Set subscription"

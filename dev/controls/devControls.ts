@@ -5,7 +5,7 @@ import type { FakeStore } from '../subscription/fakeStore';
 /** A phone uses its real camera and network, so only the browser preview has those two. */
 export interface DevControls {
   store: FakeStore;
-  fetchLastCode(email: string): Promise<string>;
+  getLastCode(email: string): Promise<string>;
   camera?: FakeCamera;
   network?: FakeNetwork;
 }

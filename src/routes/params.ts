@@ -10,6 +10,7 @@ export type MainTabParams = {
 
 export type RootStackParams = {
   SignIn: undefined;
+  SignInCode: { email: string };
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   Subscription: undefined;
   Scanner: undefined;

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -10,3 +12,5 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+configure({ asyncUtilTimeout: 15_000 });

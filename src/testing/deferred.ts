@@ -1,0 +1,6 @@
+/** A promise that the test resolves, to hold a request in flight. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
