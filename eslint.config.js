@@ -13,7 +13,7 @@ const LAYERS = [
   'services',
   'domain',
 ];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/**/testing/**'];
 
 const layerZones = LAYERS.slice(1).flatMap((layer, index) =>
   LAYERS.slice(0, index + 1).map((upperLayer) => ({

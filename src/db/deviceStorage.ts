@@ -9,7 +9,6 @@ const DEVICE_ID = defineKey<string>('deviceId');
 export interface DeviceStorage {
   database: Database;
   deviceId: string;
-  isFreshInstall: boolean;
 }
 
 export async function openDeviceStorage(
@@ -19,5 +18,5 @@ export async function openDeviceStorage(
   const storedId = await readValue({ database }, DEVICE_ID);
   const deviceId = storedId ?? services.createUuid();
   if (!storedId) await writeValue({ database }, DEVICE_ID, deviceId);
-  return { database, deviceId, isFreshInstall: !storedId };
+  return { database, deviceId };
 }

@@ -34,6 +34,7 @@ export const UNSYNCED_ROW_IDS = sql`select row_id from (${UNSYNCED_PARTS})`;
 
 const ITEMS = sql`(select row_id, max(error_code) as error_code from (${UNSYNCED_PARTS}) group by row_id) item`;
 const ITEM_ID = sql<string>`item.row_id`;
+const ITEM_ERROR_CODE = sql<string | null>`item.error_code`;
 
 export function countUnsynced(storage: UserStorage): Promise<UnsyncedCounts> {
   return storage.database.read(async (db) => {
@@ -63,7 +64,7 @@ export async function listSyncQueue(
     db
       .select({
         id: ITEM_ID,
-        errorCode: sql<string | null>`item.error_code`,
+        errorCode: ITEM_ERROR_CODE,
         change: outbox.change,
         isReverted: outbox.isReverted,
         reportTitle: sql<string>`${reports.content} ->> 'locationLabel'`,
@@ -85,6 +86,17 @@ export async function listSyncQueue(
     reason: errorCode && describeSyncError(errorCode),
     canDiscard: Boolean(errorCode && isReverted),
   }));
+}
+
+/** Why the report or edit with `id` failed to sync, in the user's words. Null when it has not failed. */
+export async function readSyncErrorReason(
+  storage: UserStorage,
+  id: string,
+): Promise<string | null> {
+  const row = await storage.database.read((db) =>
+    db.select({ errorCode: ITEM_ERROR_CODE }).from(ITEMS).where(eq(ITEM_ID, id)).get(),
+  );
+  return row?.errorCode ? describeSyncError(row.errorCode) : null;
 }
 
 export function retrySyncItem(
