@@ -12,6 +12,7 @@ from vendseal.jobs import run_scheduler
 from vendseal.live.hub import LiveHub
 from vendseal.mail import Mailer
 from vendseal.media.store import MediaStore
+from vendseal.office.no_store import NoStoreMiddleware
 from vendseal.routers import include_routers
 from vendseal.schemas import ErrorBody
 from vendseal.services import create_services
@@ -48,6 +49,7 @@ def create_app(
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
     app.state.live_hub = LiveHub(settings.database_url)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     include_routers(app)
     return app

@@ -28,4 +28,4 @@ async def upload_media(
 @router.get("/{key}", response_class=Response, responses={200: {"content": IMAGE_CONTENT}})
 def download_media(key: MediaKey, principal: CurrentUser, services: ServicesDep) -> Response:
     # The app keeps its own copy, in the signed-in user's directory.
-    return create_media_response(services, principal.org_id, key, cache_control="no-store")
+    return create_media_response(services, principal.org_id, key)

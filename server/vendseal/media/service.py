@@ -18,6 +18,8 @@ from vendseal.services import Services
 logger = logging.getLogger(__name__)
 
 MAX_EDGE_PIXELS = 4096
+# Bounds the time that a padded header can cost the parser.
+MAX_HEADER_BYTES = 512 * 1024
 MEDIA_TYPES = {"jpg": "image/jpeg", "png": "image/png"}
 IMAGE_PARSERS = {"jpg": JpegImagePlugin.JpegImageFile, "png": PngImagePlugin.PngImageFile}
 
@@ -44,7 +46,7 @@ def validate_image(key: str, data: bytes) -> None:
         raise HashMismatchError("key: The body has another SHA-256 hash.", "key")
     extension = key.partition(".")[2]
     try:
-        width, height = IMAGE_PARSERS[extension](io.BytesIO(data)).size
+        width, height = IMAGE_PARSERS[extension](io.BytesIO(data[:MAX_HEADER_BYTES])).size
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidError(f"body: The file is not {MEDIA_TYPES[extension]}.", "body") from error
     if max(width, height) > MAX_EDGE_PIXELS:
@@ -75,14 +77,12 @@ async def store_media(services: Services, org_id: UUID, key: str, data: bytes) -
     await run_in_threadpool(record_file, services, org_id, key, len(data))
 
 
-def create_media_response(
-    services: Services, org_id: UUID, key: str, cache_control: str = "private, max-age=86400"
-) -> Response:
+def create_media_response(services: Services, org_id: UUID, key: str) -> Response:
     data = services.media_store.read(org_id, key)
     if data is None:
         raise NotFoundError(f"File {key} has not been uploaded.")
     return Response(
         data,
         media_type=MEDIA_TYPES[key.partition(".")[2]],
-        headers={"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"},
+        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
     )

@@ -1,4 +1,5 @@
 import os
+from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID, uuid4
@@ -31,7 +32,8 @@ class FileMediaStore:
                 await file.write(data)
             await aiofiles.os.wrap(publish_file)(temporary_path, path)
         except BaseException:
-            temporary_path.unlink(missing_ok=True)
+            with suppress(OSError):
+                temporary_path.unlink()
             raise
 
     def read(self, org_id: UUID, key: str) -> bytes | None:

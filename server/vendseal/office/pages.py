@@ -41,8 +41,9 @@ async def redirect_to_office() -> RedirectResponse:
 
 @router.get("/office/assets/{file_name}")
 def get_office_asset(file_name: str, services: ServicesDep) -> FileResponse:
-    path = services.settings.office_directory / "assets" / file_name
-    if not path.is_file():
+    directory = services.settings.office_directory / "assets"
+    path = directory / file_name
+    if path not in directory.glob("*"):
         raise NotFoundError("The asset does not exist.")
     # The file name holds a hash of the content.
     return FileResponse(path, headers={"Cache-Control": "public, max-age=31536000, immutable"})

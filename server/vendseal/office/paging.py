@@ -28,9 +28,9 @@ class Page(WireModel, Generic[Item]):
 
 def fetch_page(
     session: Session,
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     page: int,
-    create_items: Callable[[Sequence[Row[Any]]], list[Item]],
+    create_items: Callable[[Sequence[Row[*tuple[Any, ...]]]], list[Item]],
 ) -> Page[Item]:
     """Return one page of `statement`, whose order must be total."""
     rows = session.execute(statement.offset((page - 1) * PAGE_SIZE).limit(PAGE_SIZE + 1)).all()

@@ -104,5 +104,4 @@ def load_report_detail(session: Session, scope: Conditions, report_id: UUID) -> 
 def create_report_media_response(services: Services, report: Report, key: str) -> Response:
     if key not in report.media_keys:
         raise NotFoundError("This report has no such file.")
-    # A cached copy would outlive a sign-out or a revoked link.
-    return create_media_response(services, report.org_id, key, cache_control="no-store")
+    return create_media_response(services, report.org_id, key)

@@ -23,7 +23,9 @@ def compute_report_totals(session: Session, org_id: UUID, conditions: Conditions
         .group_by(Report.machine_id)
         .subquery()
     )
-    not_invoiced_count = select(func.count(Report.id)).where(*conditions, is_not_yet_invoiced(org_id))
+    not_invoiced_count = select(func.count(Report.id)).where(
+        *conditions, is_not_yet_invoiced(org_id)
+    )
     machine_count = select(func.count()).where(
         Machine.org_id == org_id, Machine.merged_into_id.is_(None)
     )

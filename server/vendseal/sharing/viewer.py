@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from fastapi import Depends, Response
+from fastapi import Depends
 from fastapi.security import APIKeyHeader
 from sqlalchemy import select
 
@@ -51,12 +51,9 @@ class Viewer:
 
 def authenticate_viewer(
     secret: Annotated[str | None, Depends(secret_scheme)],
-    response: Response,
     session: SessionDep,
     services: ServicesDep,
 ) -> Viewer:
-    # All links share the same URLs, so no cache may keep a reply.
-    response.headers["Cache-Control"] = "no-store"
     link = session.scalar(select(ShareLink).where(ShareLink.secret_hash == hash_text(secret or "")))
     if link is None or get_link_state(link, services.clock()) is not LinkState.ACTIVE:
         raise LinkUnavailableError("This link has expired, was revoked or is incomplete.")
