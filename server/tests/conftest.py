@@ -120,3 +120,10 @@ def machine(admin, customer):
 @pytest.fixture
 def article(admin):
     return admin.store(article=make_article())
+
+
+@pytest.fixture
+def second_machine(admin):
+    """A machine of a second customer."""
+    customer = admin.store(customer=make_customer(name="Northside Clinic"))
+    return admin.store(machine=make_machine(customer))

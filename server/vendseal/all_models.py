@@ -4,6 +4,7 @@ import vendseal.articles.models
 import vendseal.audit.models
 import vendseal.auth.models
 import vendseal.customers.models
+import vendseal.invoicing.models
 import vendseal.machines.models
 import vendseal.media.models
 import vendseal.organizations.models

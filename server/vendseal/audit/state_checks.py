@@ -14,6 +14,7 @@ from vendseal.audit.models import AuditEntity
 from vendseal.catalog import CatalogModel
 from vendseal.customers.models import Customer
 from vendseal.hashing import hash_text, serialize_canonical
+from vendseal.invoicing.snapshots import load_batch_snapshots
 from vendseal.machines.models import Machine
 from vendseal.organizations.models import Organization, User
 from vendseal.subscriptions.service import create_subscription_snapshot
@@ -44,6 +45,7 @@ SNAPSHOT_LOADERS: dict[AuditEntity, SnapshotLoader] = {
     AuditEntity.ARTICLE: partial(load_row_snapshots, Article),
     AuditEntity.USER: partial(load_row_snapshots, User),
     AuditEntity.SUBSCRIPTION: load_subscription_snapshots,
+    AuditEntity.INVOICE_BATCH: load_batch_snapshots,
 }
 
 
