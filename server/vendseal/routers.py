@@ -3,9 +3,16 @@
 from fastapi import APIRouter, Depends, FastAPI
 
 from vendseal import health
+from vendseal.archive import router as archive
+from vendseal.articles import router as articles
+from vendseal.audit import router as audit
+from vendseal.analytics import router as analytics
 from vendseal.auth import router as auth
 from vendseal.auth.dependencies import authenticate_admin, authenticate_user
+from vendseal.customers import router as customers
+from vendseal.invoicing import router as invoicing
 from vendseal.live import router as live
+from vendseal.machines import router as machines
 from vendseal.media import router as media
 from vendseal.office import options_router, pages, reports_router, session_router, setup_router
 from vendseal.reports import sealed_router as sealed_reports
@@ -14,6 +21,7 @@ from vendseal.sharing import viewer_router
 from vendseal.subscriptions import router as subscriptions
 from vendseal.subscriptions.gate import create_subscription_gate
 from vendseal.sync import router as sync
+from vendseal.team import router as team
 
 # A bearer token and an active subscription.
 PHONE_ROUTERS: list[APIRouter] = [
@@ -28,6 +36,13 @@ OFFICE_ROUTERS: list[APIRouter] = [
     options_router.router,
     setup_router.router,
     sharing.router,
+    analytics.router,
+    invoicing.router,
+    customers.router,
+    machines.router,
+    articles.router,
+    team.router,
+    audit.router,
 ]
 
 # These declare their own guards. A route without a gate must be in the gate test's exempt list.
@@ -39,6 +54,7 @@ SELF_GUARDED_ROUTERS: list[APIRouter] = [
     pages.router,
     session_router.router,
     viewer_router.router,
+    archive.router,
 ]
 
 

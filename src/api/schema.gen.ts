@@ -1001,7 +1001,7 @@ export interface components {
     schemas: {
         /**
          * AccessChange
-         * @description An absent field keeps its value, so a role change never undoes another admin's deactivation.
+         * @description An absent field keeps its value, so a role change never undoes a deactivation.
          */
         AccessChange: {
             role?: components["schemas"]["Role"] | null;
@@ -4087,8 +4087,8 @@ export interface operations {
             query?: never;
             header?: never;
             path: {
-                customer_id: string;
                 batch_id: string;
+                customer_id: string;
             };
             cookie?: never;
         };
@@ -4119,8 +4119,8 @@ export interface operations {
             query?: never;
             header?: never;
             path: {
-                name: components["schemas"]["InvoiceFileName"];
                 batch_id: string;
+                name: components["schemas"]["InvoiceFileName"];
             };
             cookie?: never;
         };
