@@ -1,10 +1,17 @@
 """Stand-ins and clients that the fixtures in conftest.py hand to tests."""
 
 import re
+import socketserver
+import threading
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import cached_property, partialmethod
 
+from sqlalchemy import text
+
+from vendseal.audit.findings import AuditProblem
+from vendseal.audit.verification import verify_audit
 from vendseal.auth.dependencies import CSRF_HEADER, CSRF_HEADER_VALUE, SESSION_COOKIE
 from vendseal.auth.models import SessionKind
 from vendseal.clock import format_timestamp
@@ -124,3 +131,30 @@ class Tenant:
     @property
     def id(self):
         return self.owner.user.org_id
+
+
+def find_audit_problems(services, org_id):
+    return [
+        (finding.kind, finding.entity, finding.identifier)
+        for finding in verify_audit(services, org_id)
+        if isinstance(finding, AuditProblem)
+    ]
+
+
+def execute_without_triggers(services, statement, **parameters):
+    """Run SQL as someone with direct access to the database could."""
+    with services.engine.begin() as connection:
+        connection.execute(text("SET LOCAL session_replication_role = replica"))
+        connection.execute(text(statement), parameters)
+
+
+@contextmanager
+def serve_in_thread(handler):
+    """Run a TCP server on a free loopback port."""
+    with socketserver.ThreadingTCPServer(("127.0.0.1", 0), handler) as server:
+        server.daemon_threads = True
+        threading.Thread(target=server.serve_forever, args=[0.01]).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()

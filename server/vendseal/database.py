@@ -9,7 +9,14 @@ from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, ma
 from sqlalchemy.orm import DeclarativeBase, Session
 
 POOL_SIZE = 15
-CONNECT_TIMEOUT_SECONDS = 5
+# The TCP settings let each side notice that the other's host is gone, so that no request waits
+# forever and no organization stays locked.
+CONNECTION_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "tcp_user_timeout": 30_000,
+    "options": "-c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_user_timeout=30000",
+}
 
 
 class Base(DeclarativeBase):
@@ -41,7 +48,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         # Parameters hold users' data and must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 

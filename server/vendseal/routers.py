@@ -3,10 +3,10 @@
 from fastapi import APIRouter, Depends, FastAPI
 
 from vendseal import health
+from vendseal.analytics import router as analytics
 from vendseal.archive import router as archive
 from vendseal.articles import router as articles
 from vendseal.audit import router as audit
-from vendseal.analytics import router as analytics
 from vendseal.auth import router as auth
 from vendseal.auth.dependencies import authenticate_admin, authenticate_user
 from vendseal.customers import router as customers

@@ -1,4 +1,6 @@
 import os
+import socket
+import sys
 from datetime import timedelta
 
 import typer
@@ -9,7 +11,7 @@ from vendseal.services import create_services
 from vendseal.serving import run_server
 from vendseal.settings import Settings
 from vendseal_dev.databases import create_migrated_database, drop_database
-from vendseal_dev.organizations import create_demo_organization
+from vendseal_dev.organizations import backdate_clock, create_demo_organization
 from vendseal_dev.seed import seed_organization
 from vendseal_dev.settings import load_dev_settings
 
@@ -20,9 +22,16 @@ def seed_once(settings: Settings) -> None:
         is_seeded = find_user_by_email(session, "owner@example.com") is not None
     if not is_seeded:
         expires_at = services.clock() + timedelta(days=365)
-        users = create_demo_organization(services, expires_at, technician_count=3)
+        users = create_demo_organization(backdate_clock(services), expires_at, technician_count=3)
         seed_organization(services, users[0].org_id, users, "sample")
     services.engine.dispose()
+
+
+def check_port_is_free(host: str, port: int) -> None:
+    try:
+        socket.create_server((host, port)).close()
+    except OSError as error:
+        sys.exit(f"Cannot listen on {host}:{port}; stop the program that uses it: {error.strerror}")
 
 
 def run_dev_server(
@@ -38,6 +47,7 @@ def run_dev_server(
     if drop:
         drop_database(settings.database_url)
         return
+    check_port_is_free(host, port)
     create_migrated_database(settings.database_url)
     if seed:
         seed_once(settings)

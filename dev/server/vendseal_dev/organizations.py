@@ -1,4 +1,5 @@
-from datetime import datetime
+from dataclasses import replace
+from datetime import datetime, timedelta
 
 from vendseal.auth.models import SessionKind
 from vendseal.auth.schemas import SignIn
@@ -12,6 +13,11 @@ from vendseal.services import Services
 from vendseal.subscriptions.service import grant_subscription
 
 LONG_NAME_SUFFIX = " of the Northern and Western Regional Vending Service Division"
+
+
+def backdate_clock(services: Services) -> Services:
+    """Return services whose time precedes the sample history, so the audit trail reads in order."""
+    return replace(services, clock=lambda: services.clock() - timedelta(days=75))
 
 
 def create_demo_organization(

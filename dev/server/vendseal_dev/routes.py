@@ -15,7 +15,11 @@ from vendseal.organizations.writer import write_organization
 from vendseal.schemas import Timestamp, WireModel
 from vendseal.subscriptions.service import grant_subscription, revoke_subscription
 from vendseal_dev.mailer import DirectoryMailer
-from vendseal_dev.organizations import create_demo_organization, sign_in_without_code
+from vendseal_dev.organizations import (
+    backdate_clock,
+    create_demo_organization,
+    sign_in_without_code,
+)
 from vendseal_dev.seed import seed_organization
 
 router = APIRouter(prefix="/dev")
@@ -66,7 +70,7 @@ def create_isolated_organization(
     body: OrganizationRequest, services: ServicesDep
 ) -> CreatedOrganization:
     users = create_demo_organization(
-        services,
+        services if body.data == "empty" else backdate_clock(services),
         body.expires_at,
         body.technician_count,
         email_suffix=f".{secrets.token_hex(4)}",

@@ -6,13 +6,12 @@ from uuid import UUID
 
 import psycopg
 
-from vendseal.database import CONNECT_TIMEOUT_SECONDS
+from vendseal.database import CONNECTION_PARAMETERS
 from vendseal.live.events import CHANNEL, LiveEvent, parse_payload
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 2
-IDLE_PROBE_SECONDS = 30
 
 
 class Subscriber:
@@ -76,10 +75,7 @@ class LiveHub:
 
     async def _listen(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._database_url,
-            autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            keepalives_idle=IDLE_PROBE_SECONDS,
+            self._database_url, autocommit=True, **CONNECTION_PARAMETERS
         ) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self.is_listening.set()

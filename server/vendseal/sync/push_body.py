@@ -5,6 +5,8 @@ from vendseal.errors import InvalidError, TooLargeError
 from vendseal.sync.schemas import PushEntity
 
 MAX_ROWS = 500
+# 8 MB of valid rows has fewer than 450,000.
+MAX_JSON_VALUES = 500_000
 LIST_NAMES: dict[PushEntity, str] = {
     "customer": "customers",
     "article": "articles",
@@ -17,7 +19,24 @@ LIST_NAMES: dict[PushEntity, str] = {
 PushedRows = dict[PushEntity, list[Any]]
 
 
+def check_value_count(body: bytes) -> None:
+    """Bound the memory of the parsed body: a 3-byte `{},` becomes an object of about 70 bytes."""
+
+    def is_within_limit(text: bytes) -> bool:
+        return sum(map(text.count, (b",", b"{", b"["))) <= MAX_JSON_VALUES
+
+    # The second count is exact but slower: it leaves out the punctuation inside strings.
+    if not is_within_limit(body) and not is_within_limit(remove_strings(body)):
+        raise TooLargeError(f"The push has more than {MAX_JSON_VALUES} JSON values.")
+
+
+def remove_strings(body: bytes) -> bytes:
+    without_escapes = body.replace(b"\\\\", b"").replace(b'\\"', b"")
+    return b"".join(without_escapes.split(b'"', MAX_JSON_VALUES * 4)[::2])
+
+
 def parse_push_body(body: bytes) -> PushedRows:
+    check_value_count(body)
     try:
         # Unlike orjson, json accepts a lone surrogate, which then fails only its own row.
         document = json.loads(body)
