@@ -14,6 +14,29 @@ interface Props<Item> {
   onEndReached?: () => void;
 }
 
+interface RowProps {
+  index: number;
+  rowCount: number;
+  children: ReactElement;
+}
+
+/** The part of a card that one row of a virtualized list draws. */
+export function CardListRow({ index, rowCount, children }: RowProps) {
+  return (
+    <View
+      style={[
+        styles.row,
+        index === 0 && styles.firstRow,
+        index === rowCount - 1 && styles.lastRow,
+        { backgroundColor: usePalette().card },
+      ]}
+    >
+      {index > 0 && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 /** A virtualized list whose rows look like one `RowCard`. Place it in a `Backdrop` or a `Sheet`. */
 export function CardList<Item extends { id: string }>({
   items,
@@ -22,24 +45,15 @@ export function CardList<Item extends { id: string }>({
   emptyState,
   onEndReached,
 }: Props<Item>) {
-  const backgroundColor = usePalette().card;
   const paddingBottom = useContentBottomPadding();
   return (
     <FlatList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === items.length - 1 && styles.lastRow,
-            { backgroundColor },
-          ]}
-        >
-          {index > 0 && <Divider />}
+        <CardListRow index={index} rowCount={items.length}>
           {renderRow(item)}
-        </View>
+        </CardListRow>
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -5,18 +5,23 @@ import { usePalette } from '../theme';
 import { AppText } from './AppText';
 import { ArrowRight2Icon } from './icons';
 import { SpringPressable } from './SpringPressable';
+import { useIsCompact } from './useIsCompact';
 
 interface Props {
   title: string;
   subtitle?: string | null;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row is pressable. */
+  /** Defaults to `badge`, or else to a chevron when the row is pressable. */
   trailing?: ReactNode;
+  /** Shown at the end of the row, or below the text where the row is too narrow for both. */
+  badge?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: Props) {
+export function ListRow({ title, subtitle, leading, trailing, badge, onPress }: Props) {
   const palette = usePalette();
+  const isCompact = useIsCompact();
+  const chevron = onPress && <ArrowRight2Icon size={16} color={palette.secondaryText} />;
   // A pressable row leads to the full text; a static row is the only place that shows it.
   const numberOfLines = onPress ? 2 : undefined;
   const content = (
@@ -31,8 +36,9 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: Props) 
             {subtitle}
           </AppText>
         )}
+        {isCompact && !!badge && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
-      {trailing ?? (onPress && <ArrowRight2Icon size={16} color={palette.secondaryText} />)}
+      {trailing ?? (badge && !isCompact ? badge : chevron)}
     </>
   );
 
@@ -47,4 +53,5 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: Props) 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 64, paddingVertical: 12 },
   text: { flex: 1 },
+  stackedBadge: { alignItems: 'flex-start', marginTop: 6 },
 });

@@ -46,3 +46,14 @@ export { default as TickCircleIcon } from 'iconsax-react-nativejs/dist/esm/TickC
 export { default as TrashIcon } from 'iconsax-react-nativejs/dist/esm/Trash';
 export { default as UserIcon } from 'iconsax-react-nativejs/dist/esm/User';
 export { default as Warning2Icon } from 'iconsax-react-nativejs/dist/esm/Warning2';
+export { default as FlashSlashIcon } from 'iconsax-react-nativejs/dist/esm/FlashSlash';
+export { default as Setting4Icon } from 'iconsax-react-nativejs/dist/esm/Setting4';
+export { default as BoxAddIcon } from 'iconsax-react-nativejs/dist/esm/BoxAdd';
+export { default as BoxRemoveIcon } from 'iconsax-react-nativejs/dist/esm/BoxRemove';
+export { default as SearchStatusIcon } from 'iconsax-react-nativejs/dist/esm/SearchStatus';
+export { default as GallerySlashIcon } from 'iconsax-react-nativejs/dist/esm/GallerySlash';
+export { default as TickSquareIcon } from 'iconsax-react-nativejs/dist/esm/TickSquare';
+export { default as ArchiveIcon } from 'iconsax-react-nativejs/dist/esm/Archive';
+export { default as LocationIcon } from 'iconsax-react-nativejs/dist/esm/Location';
+export { default as PauseCircleIcon } from 'iconsax-react-nativejs/dist/esm/PauseCircle';
+export { default as BarcodeIcon } from 'iconsax-react-nativejs/dist/esm/Barcode';
