@@ -63,27 +63,34 @@ export function saveCustomer(
   });
 }
 
-async function assertNoMachines(db: Executor, customerId: string): Promise<void> {
+async function findDeletionProblem(db: Executor, customerId: string): Promise<string | null> {
   const rows = await db
     .select()
     .from(machines)
     .where(isMachineOf(customerId))
     .orderBy(machines.qrCode);
-  if (rows.length === 0) return;
+  if (rows.length === 0) return null;
   const names = rows
     .slice(0, NAMED_MACHINE_COUNT)
     .map((machine) => `${machine.qrCode} (${machine.locationLabel})`);
   const remainder = rows.length > names.length ? ` and ${rows.length - names.length} more` : '';
-  throw new RuleError(
-    `Move this customer's machines to another customer first: ${names.join(', ')}${remainder}.`,
-  );
+  return `Move this customer's machines to another customer first: ${names.join(', ')}${remainder}.`;
+}
+
+/** Why the customer cannot be deleted, in the user's words, or null. */
+export function readCustomerDeletionProblem(
+  storage: UserStorage,
+  id: string,
+): Promise<string | null> {
+  return storage.database.read((db) => findDeletionProblem(db, id));
 }
 
 export async function deleteCustomer(storage: UserStorage, id: string): Promise<void> {
   await editCatalog(storage, async (db) => {
     const customer = await selectCustomer(db, id);
     if (!customer) throw new RuleError('This customer no longer exists');
-    await assertNoMachines(db, id);
+    const problem = await findDeletionProblem(db, id);
+    if (problem) throw new RuleError(problem);
     const stamp = stampEdit(id, customer, storage.getCurrentTime());
     return { entity: 'customer', row: { ...customer, ...stamp, deletedAt: stamp.updatedAt } };
   });
