@@ -1,6 +1,7 @@
 """Page geometry and the tables that the service report is composed of."""
 
 from collections.abc import Sequence
+from typing import TypeAlias
 
 from reportlab.lib.colors import Color
 from reportlab.lib.pagesizes import A4
@@ -20,7 +21,7 @@ CARD_PADDING = 12
 CORNER_RADIUS = 9
 ICON_COLUMN_WIDTH = 21
 
-Cell = Flowable | list[Flowable]
+Cell: TypeAlias = Flowable | list[Flowable]
 ALL_CELLS = ((0, 0), (-1, -1))
 
 

@@ -29,7 +29,7 @@ TASK_NOTE_STYLE = ParagraphStyle("task_note", theme.SECONDARY, leftIndent=layout
 def create_notices(report: PrintableReport) -> list[Flowable]:
     notices = []
     if not report.has_matching_hash:
-        text = "The stored content no longer matches the fingerprint taken when it was signed."
+        text = "The stored content no longer matches the hash taken when it was signed."
         notices += layout.create_notice(
             "This report was changed after signing", text, theme.DANGER, theme.DANGER_TINT
         )
@@ -126,7 +126,7 @@ def create_signatures(report: PrintableReport) -> list[Flowable]:
 def _create_seal_explanation(report: PrintableReport) -> list[Flowable]:
     text = (
         f"Report {report.content.id} was received on {report.format_time(report.received_at)}. "
-        "Any change to its text, photos or signatures would change the fingerprint below."
+        "Any change to its text, photos or signatures would change the content hash below."
     )
     if has_unprintable_characters(report.content.model_dump_json() + report.organization_name):
         text += " A code in the form [U+…] stands for a character that this font lacks."

@@ -80,8 +80,8 @@ def _draw_footer(report: PrintableReport, canvas: Canvas, page_number: int) -> N
     canvas.line(MARGIN, FOOTER_TOP, RIGHT_EDGE, FOOTER_TOP)
     theme.apply_style(canvas, theme.CAPTION)
     lines = [
-        ("Fingerprint (SHA-256)", report.content_hash),
-        (f"Audit trail entry {report.audit_proof.sequence}", report.audit_proof.chain_value),
+        ("Content hash (SHA-256)", report.content_hash),
+        (f"Audit proof, entry {report.audit_proof.sequence}", report.audit_proof.chain_value),
         ("Sealed with Vendseal", f"All times are in the {report.time_zone.key} time zone"),
     ]
     baseline = FOOTER_TOP - 2
