@@ -4795,7 +4795,7 @@ export interface operations {
             query?: {
                 page?: number;
                 entity?: components["schemas"]["AuditEntity"] | null;
-                sequence?: number | null;
+                sequence?: string;
             };
             header?: never;
             path?: never;

@@ -34,6 +34,8 @@ interface DataTableProps<Row> {
   getRowKey: (row: Row) => string | number;
   /** Makes the row clickable and its first cell a link. */
   getRowPath?: (row: Row) => To;
+  /** Keeps the scroll position, for a row path that opens a dialog over the table. */
+  opensDialog?: boolean;
   query?: { error: unknown; refetch: () => unknown; isPlaceholderData?: boolean };
   empty: EmptyStateProps;
   isFiltered?: boolean;
@@ -102,14 +104,14 @@ function TableContent<Row>(props: DataTableProps<Row>) {
 }
 
 function Table<Row>(props: DataTableProps<Row> & { rows: Row[] }) {
-  const { label, columns, rows, getRowKey, getRowPath, query, sort } = props;
+  const { label, columns, rows, getRowKey, getRowPath, opensDialog, query, sort } = props;
   const navigate = useNavigate();
 
   function openRow(event: MouseEvent, row: Row) {
     // React also bubbles clicks from a cell's menus and dialogs, which render outside the row.
     const target = event.target as Element;
     const isOnRow = event.currentTarget.contains(target) && !target.closest('a, button, input');
-    if (getRowPath && isOnRow) void navigate(getRowPath(row));
+    if (getRowPath && isOnRow) void navigate(getRowPath(row), { preventScrollReset: opensDialog });
   }
 
   return (
@@ -132,7 +134,11 @@ function Table<Row>(props: DataTableProps<Row> & { rows: Row[] }) {
               {columns.map(({ header, render, align, isSecondary }, index) => (
                 <td key={header} data-align={align} data-secondary={isSecondary}>
                   {getRowPath && index === 0 ? (
-                    <Link to={getRowPath(row)} className={classes.rowLink}>
+                    <Link
+                      to={getRowPath(row)}
+                      preventScrollReset={opensDialog}
+                      className={classes.rowLink}
+                    >
                       {render(row)}
                     </Link>
                   ) : (

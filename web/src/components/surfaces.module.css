@@ -84,3 +84,15 @@
     border-top: 1px solid var(--color-divider);
   }
 }
+
+.hash {
+  display: block;
+  margin-top: 0.25rem;
+  padding: 0.625rem 0.75rem;
+  border-radius: var(--mantine-radius-md);
+  background: var(--color-input);
+  font-family: var(--mantine-font-family-monospace);
+  font-size: 0.8125rem;
+  overflow-wrap: anywhere;
+  user-select: all;
+}

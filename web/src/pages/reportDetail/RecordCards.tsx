@@ -1,13 +1,13 @@
-import { Anchor, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, SimpleGrid } from '@mantine/core';
 import { ShieldCross, ShieldTick } from 'iconsax-reactjs';
 import { Link } from 'react-router';
 
 import type { Schemas } from '../../api/client';
+import { AuditHashes } from '../../components/AuditHashes';
 import { Card } from '../../components/Card';
 import { DetailList } from '../../components/DetailList';
 import { StatusBadge } from '../../components/StatusBadge';
 import { TwoLineCell } from '../../components/TwoLineCell';
-import { formatNumber } from '../../format/numbers';
 import { useDateFormat } from '../../format/useDateFormat';
 import classes from './reportDetail.module.css';
 import { ReportImage } from './ReportImage';
@@ -84,14 +84,7 @@ export function RecordCard({ report: { status, contentHash, auditProof } }: Repo
 
   return (
     <Card title="Record" actions={badge}>
-      <Text c="dimmed" size="sm">
-        Content hash (SHA-256)
-      </Text>
-      <code className={classes.hash}>{contentHash}</code>
-      <Text c="dimmed" size="sm" mt="sm">
-        Audit proof, entry {formatNumber(auditProof.sequence)}
-      </Text>
-      <code className={classes.hash}>{auditProof.chainValue}</code>
+      <AuditHashes contentHash={contentHash} auditProof={auditProof} />
     </Card>
   );
 }

@@ -63,15 +63,3 @@
   font-size: var(--mantine-font-size-xs);
   font-weight: 500;
 }
-
-.hash {
-  display: block;
-  margin-top: 0.25rem;
-  padding: 0.625rem 0.75rem;
-  border-radius: var(--mantine-radius-md);
-  background: var(--color-input);
-  font-family: var(--mantine-font-family-monospace);
-  font-size: 0.8125rem;
-  overflow-wrap: anywhere;
-  user-select: all;
-}

@@ -1,12 +1,13 @@
 import { Button } from '@mantine/core';
 import { CloseCircle } from 'iconsax-reactjs';
 
+import { ChoiceFilter } from '../../components/ChoiceFilter';
 import { EntityFilter } from '../../components/EntityFilter';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { SearchInput } from '../../components/SearchInput';
+import { TASK_LABELS } from '../../format/labels';
 import { useUrlParams } from '../../hooks/useUrlParams';
 import { type ReportFilter, toUrlParams } from './reportFilter';
-import { TaskFilter } from './TaskFilter';
 
 const ENTITY_FILTERS = [
   { name: 'customerId', entity: 'customers', label: 'Customer' },
@@ -44,7 +45,13 @@ export function ReportFilters({ filter }: { filter: ReportFilter }) {
           onChange={(id) => updateParams({ [name]: id })}
         />
       ))}
-      <TaskFilter value={filter.task ?? undefined} onChange={(task) => updateParams({ task })} />
+      <ChoiceFilter
+        label="Task"
+        allLabel="All tasks"
+        labels={TASK_LABELS}
+        value={filter.task ?? undefined}
+        onChange={(task) => updateParams({ task })}
+      />
       {LINKED_FILTERS.filter(({ name }) => filter[name]).map(({ name, label }) => (
         <Button
           key={name}

@@ -1,0 +1,54 @@
+import { Modal } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { useDialogParam } from '../../hooks/useDialogParam';
+import type { FormValues, RecordEditor, VersionedRow } from './RecordEditor';
+import { RecordForm } from './RecordForm';
+
+const DIALOG_WIDTH = 540;
+
+interface RecordDialogsProps<Row extends VersionedRow, Values extends FormValues> {
+  editor: RecordEditor<Row, Values>;
+}
+
+/** The dialogs that `?new=1` and `?edit=<id>` open. */
+export function RecordDialogs<Row extends VersionedRow, Values extends FormValues>({
+  editor,
+}: RecordDialogsProps<Row, Values>) {
+  const addDialog = useDialogParam('new');
+  const editDialog = useDialogParam('edit');
+  const rowId = editDialog.value;
+  const { close } = rowId ? editDialog : addDialog;
+  const query = useQuery({
+    queryKey: [editor.noun, rowId],
+    queryFn: async () => (await editor.load(String(rowId))).data,
+    enabled: rowId !== undefined,
+    // A form must never open with a cached row.
+    gcTime: 0,
+  });
+
+  function renderContent() {
+    if (!rowId) return addDialog.value && <RecordForm editor={editor} onClose={close} />;
+    if (query.data)
+      return <RecordForm key={rowId} editor={editor} row={query.data} onClose={close} />;
+    return query.error ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <LoadingState />
+    );
+  }
+
+  return (
+    <Modal
+      opened={Boolean(rowId ?? addDialog.value)}
+      title={`${rowId ? 'Edit' : 'Add'} ${editor.noun}`}
+      size={DIALOG_WIDTH}
+      transitionProps={{ exitDuration: 0 }}
+      onClose={close}
+    >
+      {renderContent()}
+    </Modal>
+  );
+}
