@@ -1,9 +1,11 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { App } from '../App';
 import { openDeviceStorage } from '../db/deviceStorage';
 import { writeValue } from '../db/keyValues';
+import { countUnsynced } from '../db/syncQueue';
 import { removeTestDirectories } from '../db/testing/storage';
 import { openUserStorage } from '../db/userStorage';
 import { stopApp } from '../redux/sessionLifecycle';
@@ -12,6 +14,14 @@ import { USERS } from './accountFactories';
 import { createTestServices } from './testServices';
 
 let reduxStore = null;
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
 
 function getRuntime() {
   return reduxStore.dispatch((_dispatch, _getState, runtime) => runtime);
@@ -69,7 +79,10 @@ export async function renderApp({
   await mountApp(environment.services);
 
   return {
-    ...environment,
+    services: environment.services,
+    server: environment.server,
+    store: environment.store,
+    clock: environment.clock,
     /** What `seed` returned. */
     seeded,
     /** The open storage of the signed-in user. Read it again after a restart or a sign-in. */
@@ -83,7 +96,14 @@ export async function renderApp({
       const [rootScreen] = screen.UNSAFE_root.findAll(({ props }) => props.navigation?.navigate);
       await act(async () => rootScreen.props.navigation.navigate(name, params));
     },
+    dispatch: (action) => act(async () => reduxStore.dispatch(action)),
+    waitUntilSynced: () =>
+      waitFor(async () => {
+        expect(await countUnsynced(getRuntime().session.storage)).toMatchObject({ totalCount: 0 });
+      }),
     setOffline: (value) => act(async () => environment.services.network.setOffline(value)),
+    returnToForeground: () =>
+      act(async () => appStateListeners.forEach((listener) => listener('active'))),
     /** Starts the app again over the same databases, files and server. */
     async restart() {
       await unmountApp();
