@@ -2,10 +2,10 @@ import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import canonicalize from 'canonicalize';
 
 import type { Account, DevServerClient } from '../../dev/devServerClient';
 import type { components } from '../../src/api/schema.gen';
+import { saveScreenshot } from './fixtures';
 
 type ReportContent = components['schemas']['ReportContent'];
 
@@ -71,6 +71,8 @@ export async function pushReport(
     correctsReportId: null,
     ...overrides,
   };
+  // The package has no CommonJS entry point, which a static import would need here.
+  const { default: canonicalize } = await import('canonicalize');
   const contentHash = createHash('sha256')
     .update(String(canonicalize(content)))
     .digest('hex');
@@ -80,4 +82,9 @@ export async function pushReport(
   });
   expect(await response.json()).toMatchObject({ results: [{ code: 'applied' }] });
   return content.id;
+}
+
+export async function saveWhenLoaded(page: Page, name: string, isFullPage = false): Promise<void> {
+  await expect(page.locator('.mantine-Skeleton-root, [aria-busy=true]')).toHaveCount(0);
+  await saveScreenshot(page, name, isFullPage);
 }

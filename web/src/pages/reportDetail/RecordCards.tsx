@@ -20,7 +20,7 @@ const ROLE_LABELS = { employee: 'Technician', customer: 'Customer' };
 
 function BatchLink({ batch }: { batch: Schemas['BatchReference'] }) {
   return (
-    <Anchor component={Link} to={`/invoicing/${batch.id}`} inherit>
+    <Anchor component={Link} to={`/invoicing/batches/${batch.id}`} inherit>
       Batch {batch.number}
     </Anchor>
   );

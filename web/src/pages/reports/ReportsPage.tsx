@@ -4,12 +4,11 @@ import { Calendar, Flash, FlashSlash } from 'iconsax-reactjs';
 import { use } from 'react';
 import { useNavigate } from 'react-router';
 
-import { api, type Schemas } from '../../api/client';
+import { api } from '../../api/client';
 import { Card } from '../../components/Card';
 import { PageHeader } from '../../components/PageHeader';
-import { StatTiles } from '../../components/StatTiles';
 import { StatusBadge } from '../../components/StatusBadge';
-import { formatCount, formatNumber } from '../../format/numbers';
+import { formatCount } from '../../format/numbers';
 import { describePeriod, formatPeriod } from '../../format/periods';
 import { useDateFormat } from '../../format/useDateFormat';
 import { useUrlParams } from '../../hooks/useUrlParams';
@@ -20,6 +19,7 @@ import { getReportsPath, parseReportFilter } from './reportFilter';
 import { ReportFilters } from './ReportFilters';
 import { ReportsTable } from './ReportsTable';
 import { SetupGuide } from './SetupGuide';
+import { TotalTiles } from './TotalTiles';
 
 export function ReportsPage() {
   const { data: progress } = api.useQuery('get', '/api/office/setup');
@@ -88,19 +88,6 @@ function FilteredReports() {
       </Card>
     </>
   );
-}
-
-function TotalTiles({ totals, isError }: { totals?: Schemas['ReportTotals']; isError: boolean }) {
-  const machines =
-    totals &&
-    `${formatNumber(totals.servicedMachineCount)} of ${formatNumber(totals.machineCount)}`;
-  const tiles = [
-    { label: 'Visits', value: totals?.visitCount },
-    { label: 'Machines serviced', value: machines },
-    { label: 'Restock lines', value: totals?.lineCount },
-    { label: 'Not yet invoiced', value: totals?.notInvoicedCount },
-  ];
-  return <StatTiles tiles={isError ? tiles.map(({ label }) => ({ label, value: '–' })) : tiles} />;
 }
 
 function LiveBadge() {
