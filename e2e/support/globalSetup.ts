@@ -9,12 +9,14 @@ import { startHttpProcess, type StopProcess } from '../../scripts/processes';
 import { startTemporaryServer } from '../../scripts/temporaryServer';
 
 function buildOffice(outputDirectory: string): string {
-  execFileSync('npx', ['vite', 'build', 'web', '--outDir', outputDirectory]);
+  execFileSync('npm', ['run', 'build', '--workspace', 'web', '--', '--outDir', outputDirectory]);
   return outputDirectory;
 }
 
 async function servePhonePreview(outputDirectory: string): Promise<StopProcess> {
-  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory]);
+  // Each test replaces this address with that of the temporary server.
+  const env = { ...process.env, EXPO_PUBLIC_API_URL: 'http://127.0.0.1:8000' };
+  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], { env });
   const port = await getPort({ host: '127.0.0.1' });
   process.env.PHONE_URL = `http://127.0.0.1:${port}`;
   return startHttpProcess(

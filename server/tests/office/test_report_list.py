@@ -139,6 +139,13 @@ def test_text_ignores_case_accents_spaces_and_word_order(admin, technician, mach
     assert get_ids(admin, text="  ZURICH   cafe ") == [report["id"]]
 
 
+def test_short_word_matches_only_the_start_of_a_word(admin, technician, machine):
+    report = technician.store_report(machine, locationLabel="Platform 9")
+    technician.store_report(machine, locationLabel="Platform 19")
+
+    assert get_ids(admin, text="platform 9") == [report["id"]]
+
+
 @pytest.mark.parametrize("text", ["%", "_", "\\", "' OR 1=1"])
 def test_text_has_no_special_characters(admin, other_report, text):
     assert get_ids(admin, text=text) == []

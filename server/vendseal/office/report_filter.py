@@ -5,7 +5,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, SQLColumnExpression
+from sqlalchemy import ColumnElement, or_
 
 from vendseal.invoicing.status import is_in_batch
 from vendseal.office.period import Period, build_period_conditions
@@ -13,6 +13,8 @@ from vendseal.reports.content import TaskType
 from vendseal.reports.models import Report
 from vendseal.schemas import MAX_NAME_LENGTH, WithoutNul
 from vendseal.text import fold_text
+
+TRIGRAM_LENGTH = 3
 
 Conditions = list[ColumnElement[bool]]
 SearchText = Annotated[str, Field(max_length=MAX_NAME_LENGTH), WithoutNul]
@@ -30,9 +32,14 @@ class ReportFilter(Period):
     latest_only: bool = False
 
 
-def build_text_conditions(folded_column: SQLColumnExpression[str], text: str) -> Conditions:
-    """Require every word of `text`, in any order."""
-    return [folded_column.contains(word, autoescape=True) for word in fold_text(text).split()]
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    """The trigram index finds a word of one or two characters only at the start of a word."""
+    if len(word) >= TRIGRAM_LENGTH:
+        return Report.search_text.contains(word, autoescape=True)
+    return or_(
+        Report.search_text.startswith(word, autoescape=True),
+        Report.search_text.contains(f" {word}", autoescape=True),
+    )
 
 
 def build_report_conditions(
@@ -41,7 +48,7 @@ def build_report_conditions(
     conditions = [
         Report.org_id == org_id,
         *build_period_conditions(Report.service_at, report_filter, time_zone),
-        *build_text_conditions(Report.search_text, report_filter.text),
+        *map(build_word_condition, fold_text(report_filter.text).split()),
     ]
     if report_filter.customer_id:
         conditions.append(Report.customer_id == report_filter.customer_id)

@@ -20,7 +20,7 @@ export function EmptyState({ icon, tone, title, description, action }: EmptyStat
       <Title order={2} mt="sm">
         {title}
       </Title>
-      <Text c="dimmed" maw={420}>
+      <Text c="dimmed" maw={460} style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {action && (

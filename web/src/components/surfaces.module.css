@@ -40,7 +40,6 @@
     font-size: 1.4375rem;
     font-weight: 700;
     line-height: 1.875rem;
-    letter-spacing: -0.02em;
   }
 }
 

@@ -1,6 +1,8 @@
 .office {
+  --sidebar-width: 14.25rem;
   display: grid;
-  grid-template-columns: 14.25rem minmax(0, 1fr);
+  grid-template-columns: var(--sidebar-width) minmax(0, 1fr);
+  background: linear-gradient(to right, var(--color-card) var(--sidebar-width), transparent 0);
 }
 
 .content {
@@ -26,7 +28,6 @@
   height: 100vh;
   padding: 1.625rem 0.875rem 0.875rem;
   overflow-y: auto;
-  background: var(--color-card);
 
   & .brand {
     padding-inline: 0.5rem;
@@ -128,7 +129,7 @@
 /* At tablet width the sidebar becomes a navigation rail. */
 @media (width < 75em) {
   .office {
-    grid-template-columns: 5.5rem minmax(0, 1fr);
+    --sidebar-width: 5.5rem;
   }
 
   .content {

@@ -4,18 +4,19 @@
   --button-height-sm: 2.5rem;
   --button-padding-x-sm: 1rem;
   transition: background-color 120ms;
+
+  &[data-size='lg'] {
+    font-size: 1rem;
+  }
 }
 
 .inputWrapper {
   --input-height-sm: 2.5rem;
 }
 
-.input::placeholder {
-  color: var(--color-secondary-text);
-}
-
 .inputLabel {
   margin-bottom: 0.25rem;
+  font-size: var(--mantine-font-size-sm);
   font-weight: 600;
 }
 

@@ -62,8 +62,8 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
-    Button: { classNames: { root: classes.button } },
-    Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
+    Button: { defaultProps: { variant: 'filled' }, classNames: { root: classes.button } },
+    Input: { classNames: { wrapper: classes.inputWrapper } },
     InputWrapper: { classNames: { label: classes.inputLabel, error: classes.inputError } },
     Menu: { defaultProps: { position: 'bottom-end' }, classNames: { item: classes.menuItem } },
     Popover: { defaultProps: { radius: 'lg', shadow: 'md' } },

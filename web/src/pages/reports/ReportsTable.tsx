@@ -31,7 +31,7 @@ function createColumns(
     {
       header: 'Sealed',
       sortKey: 'sealed',
-      width: 124,
+      width: '14.5%',
       render: (report) => (
         <Text inherit miw={96}>
           {formatTime(report.sealedAt)}
@@ -41,21 +41,25 @@ function createColumns(
     {
       header: 'Machine',
       sortKey: 'machine',
+      width: '18%',
       render: (report) => <TwoLineCell title={report.locationLabel} detail={report.machineCode} />,
     },
     {
       header: 'Customer',
       sortKey: 'customer',
+      width: '15%',
       render: (report) => renderName(report.customerName),
     },
     {
       header: 'Technician',
       sortKey: 'technician',
+      width: '14%',
       isSecondary: true,
       render: (report) => renderName(report.technicianName),
     },
     {
       header: 'Tasks',
+      width: '18%',
       render: (report) => (
         <Group gap={4}>
           {report.taskTypes.map((type) => (

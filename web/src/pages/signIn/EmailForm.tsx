@@ -28,7 +28,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
         <div>
           <Title order={1}>Sign in to the office</Title>
           <Text c="dimmed" mt={6}>
-            We email you a one-time code. There is no password.
+            We email you a code. No password needed.
           </Text>
         </div>
         <TextInput
