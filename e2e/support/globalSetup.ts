@@ -16,7 +16,9 @@ function buildOffice(outputDirectory: string): string {
 async function servePhonePreview(outputDirectory: string): Promise<StopProcess> {
   // Each test replaces this address with that of the temporary server.
   const env = { ...process.env, EXPO_PUBLIC_API_URL: 'http://127.0.0.1:8000' };
-  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], { env });
+  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], {
+    env,
+  });
   const port = await getPort({ host: '127.0.0.1' });
   process.env.PHONE_URL = `http://127.0.0.1:${port}`;
   return startHttpProcess(
