@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,10 +25,13 @@ MAX_REQUEST_SESSIONS = POOL_SIZE * 2 // 3
 
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    # A full garbage collection would otherwise scan all that startup created, during requests.
+    gc.freeze()
     with run_scheduler(app.state.services):
         async with app.state.live_hub.run():
             yield
     app.state.services.engine.dispose()
+    gc.unfreeze()
 
 
 def create_app(

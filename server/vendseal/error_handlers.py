@@ -63,7 +63,13 @@ async def handle_database_outage(_: Request, error: Exception) -> Response:
     )
 
 
+async def handle_unexpected_error(_: Request, __: Exception) -> Response:
+    """Starlette raises the error again after this reply, so Uvicorn logs its traceback."""
+    return JSONResponse({"code": "internal_error", "message": "The server failed."}, 500)
+
+
 def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(Exception)(handle_unexpected_error)
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)

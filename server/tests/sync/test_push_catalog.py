@@ -137,6 +137,17 @@ def test_deleting_a_customer_with_machines_names_them(admin, customer, machine, 
     assert machine["qrCode"] in result["message"]
 
 
+def test_customer_is_deleted_when_the_same_push_moves_its_machine(admin, customer, machine, clock):
+    new_customer = make_customer()
+    moved_machine = edit(machine, clock.format_offset(), customerId=new_customer["id"])
+
+    results = admin.push(
+        customers=[delete(customer, clock), new_customer], machines=[moved_machine]
+    )
+
+    assert [result["code"] for result in results] == ["applied"] * 3
+
+
 def test_deleted_customer_is_restored_when_it_gains_a_machine(admin, customer, clock):
     admin.store(customer=delete(customer, clock))
 

@@ -1,10 +1,8 @@
 import os
-from contextlib import suppress
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID, uuid4
 
-import aiofiles
 import aiofiles.os
 
 
@@ -24,17 +22,8 @@ class FileMediaStore:
         return self.root_directory / str(org_id) / key[:2] / key
 
     async def write(self, org_id: UUID, key: str, data: bytes) -> None:
-        path = self.get_path(org_id, key)
-        temporary_path = self.root_directory / f"{uuid4()}.tmp"
-        try:
-            await aiofiles.os.wrap(create_directory)(path.parent)
-            async with aiofiles.open(temporary_path, "wb") as file:
-                await file.write(data)
-            await aiofiles.os.wrap(publish_file)(temporary_path, path)
-        except BaseException:
-            with suppress(OSError):
-                temporary_path.unlink()
-            raise
+        # One thread pool call for all steps costs much less than one call for each.
+        await aiofiles.os.wrap(write_file_durably)(self.get_path(org_id, key), data)
 
     def read(self, org_id: UUID, key: str) -> bytes | None:
         try:
@@ -43,8 +32,8 @@ class FileMediaStore:
             return None
 
 
-def flush_to_disk(path: Path) -> None:
-    descriptor = os.open(path, os.O_RDONLY)
+def flush_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:
@@ -56,10 +45,19 @@ def create_directory(directory: Path) -> None:
     if not directory.is_dir():
         create_directory(directory.parent)
         directory.mkdir(exist_ok=True)
-        flush_to_disk(directory.parent)
+        flush_directory(directory.parent)
 
 
-def publish_file(temporary_path: Path, path: Path) -> None:
-    flush_to_disk(temporary_path)
-    temporary_path.replace(path)
-    flush_to_disk(path.parent)
+def write_file_durably(path: Path, data: bytes) -> None:
+    create_directory(path.parent)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(data)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    except OSError:
+        temporary_path.unlink(missing_ok=True)
+        raise
+    flush_directory(path.parent)

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 from vendseal.auth.login_events import record_pushed_event
 from vendseal.auth.schemas import LoginEventInput
 from vendseal.auth.sessions import Principal
-from vendseal.errors import ApiError, ForbiddenError
+from vendseal.errors import ApiError, ConflictError, ForbiddenError
 from vendseal.organizations.models import Role
 from vendseal.organizations.writer import OrganizationWriter, lock_organization
 from vendseal.reports.document import PreparedReport, prepare_report
@@ -38,6 +38,16 @@ def push_catalog_row(
     if stored_row := CATALOG_ENTITIES[entity].find_stored_row(writer, row_id):
         result.stored_row = stored_row
     return result
+
+
+def push_catalog(writer: OrganizationWriter, role: Role, rows: PushedRows) -> list[PushResult]:
+    entries = [(entity, row) for entity in CATALOG_ENTITIES for row in rows[entity]]
+    results = [push_catalog_row(writer, role, *entry) for entry in entries]
+    # A later row can resolve a conflict: it moves a deleted customer's machine or frees a code.
+    return [
+        push_catalog_row(writer, role, *entry) if result.status == ConflictError.status else result
+        for entry, result in zip(entries, results, strict=True)
+    ]
 
 
 def prepare_or_refuse(row: Any) -> PreparedReport | PushResult:
@@ -88,11 +98,7 @@ def apply_push(
     """Every rule refuses a row before it writes, so a refusal needs no rollback."""
     reports = [prepare_or_refuse(row) for row in rows["report"]]
     with lock_organization(session, services, principal.org_id, principal.user_id) as writer:
-        results = [
-            push_catalog_row(writer, principal.role, entity, row)
-            for entity in CATALOG_ENTITIES
-            for row in rows[entity]
-        ]
+        results = push_catalog(writer, principal.role, rows)
         results += push_reports(writer, reports)
         results += [push_login_event(writer, principal, row) for row in rows["loginEvent"]]
     return results
