@@ -11,7 +11,8 @@ interface Options<Values> {
   recordName: 'Article' | 'Customer' | 'Machine';
   /** Undefined for a new record. */
   recordId: string | undefined;
-  initialValues: Values;
+  /** The record as it is stored now, which a sync can change while the form is open. */
+  storedValues: Values;
   schema: Schema;
   /** Resolves to the record's id. */
   save: (values: Values) => Promise<string>;
@@ -25,13 +26,15 @@ export type RecordForm<Values extends FormikValues> = ReturnType<typeof useRecor
 export function useRecordForm<Values extends FormikValues>({
   recordName,
   recordId,
+  storedValues,
+  schema,
   save,
   onCreated,
-  ...formOptions
 }: Options<Values>) {
   const navigation = useNavigation();
   const isFinished = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [initialValues] = useState(storedValues);
   const isNew = recordId === undefined;
 
   /** Confirms a completed write with `message`, and leaves without asking. */
@@ -43,10 +46,15 @@ export function useRecordForm<Values extends FormikValues>({
   }
 
   const form = useSaveForm({
-    ...formOptions,
-    async save(values, hasChanges) {
-      // Writing unchanged values would overwrite an edit that synced while the form was open.
-      const id = isNew || hasChanges ? await save(values) : recordId;
+    initialValues,
+    schema,
+    async save(values) {
+      // Only the edited fields are applied, which keeps an edit that synced in the meantime.
+      const edits = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
+      const hasChanges = isNew || edits.length > 0;
+      const id = hasChanges
+        ? await save({ ...storedValues, ...Object.fromEntries(edits) })
+        : recordId;
       finish(`${recordName} saved`, isNew && onCreated ? () => onCreated(id) : undefined);
     },
   });
@@ -64,5 +72,5 @@ export function useRecordForm<Values extends FormikValues>({
       navigation.dispatch(blockedAction);
     },
   };
-  return { ...form, recordName, isNew, finish, discardPrompt };
+  return { ...form, recordName, finish, discardPrompt };
 }

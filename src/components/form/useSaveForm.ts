@@ -9,7 +9,7 @@ import { describeWriteError } from '../useUserAction';
 interface Options<Values> {
   initialValues: Values;
   schema: Schema;
-  save: (values: Values, hasChanges: boolean) => Promise<void>;
+  save: (values: Values) => Promise<void>;
 }
 
 export type SaveForm<Values extends FormikValues> = ReturnType<typeof useSaveForm<Values>>;
@@ -27,12 +27,12 @@ export function useSaveForm<Values extends FormikValues>({
     validationSchema: schema,
     // Validating on blur would clear an error that only the database can detect.
     validateOnBlur: false,
-    async onSubmit(values, { setFieldError, setStatus }): Promise<void> {
+    async onSubmit(values, { setFieldError, setStatus }) {
       if (hasStartedSaving.current) return;
       hasStartedSaving.current = true;
       setStatus(undefined);
       try {
-        await save(values, formik.dirty);
+        await save(values);
       } catch (error) {
         hasStartedSaving.current = false;
         playErrorHaptic();

@@ -54,7 +54,7 @@ function ArticleForm({ article }: { article: ArticleDetail | null }) {
   const form = useRecordForm({
     recordName: 'Article',
     recordId: article?.id,
-    initialValues: {
+    storedValues: {
       name: article?.name ?? '',
       sku: article?.sku ?? '',
       unit: article?.unit ?? 'piece',

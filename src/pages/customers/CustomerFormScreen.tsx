@@ -33,7 +33,7 @@ function CustomerForm({ customer, navigation }: Props & { customer: Customer | n
   const form = useRecordForm({
     recordName: 'Customer',
     recordId: customer?.id,
-    initialValues: {
+    storedValues: {
       name: customer?.name ?? '',
       contactName: customer?.contactName ?? '',
       phone: customer?.phone ?? '',

@@ -1,8 +1,12 @@
-/** Keeps only what a dialer accepts. The "(0)" after a country code is not dialed. */
+/** The "(0)" that follows a country code is not dialed. */
+const TRUNK_PREFIX_PATTERN = /(\+\d+\s*)\(0\)/;
+const PHONE_NUMBER_PATTERN = /\+?\d[\d\s()./-]*/;
+
+/** Dials the first number in `phone`, without any label or extension around it. */
 export function createCallUrl(phone: string): string {
-  const [mainNumber = ''] =
-    phone.replace(/^(\+\d+\s*)\(0\)/, '$1').match(/\+?[\d(][\d\s()./-]*/) ?? [];
-  return `tel:${mainNumber.replace(/[^\d+]/g, '')}`;
+  const [phoneNumber = ''] =
+    PHONE_NUMBER_PATTERN.exec(phone.replace(TRUNK_PREFIX_PATTERN, '$1')) ?? [];
+  return `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
 }
 
 /** Encodes the address, so that none of its characters can add a recipient or a header. */

@@ -23,7 +23,7 @@ function MachineForm({ machine, navigation, route }: Props & { machine: Machine 
   const form = useRecordForm({
     recordName: 'Machine',
     recordId: machine?.id,
-    initialValues: {
+    storedValues: {
       qrCode: machine?.qrCode ?? route.params.qrCode ?? '',
       locationLabel: machine?.locationLabel ?? '',
       customerId: machine?.customerId ?? route.params.customerId ?? '',

@@ -1,0 +1,22 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { saveScreenshot } from './fixtures';
+
+export async function goBack(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+}
+
+export async function searchFor(page: Page, text: string): Promise<void> {
+  await page.getByRole('searchbox').fill(text);
+}
+
+export async function scrollToEnd(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView());
+}
+
+/** Saves a screenshot once `expectedText` is on screen and nothing is loading. */
+export async function captureScreen(page: Page, name: string, expectedText: string | RegExp) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await saveScreenshot(page, name);
+}
