@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services';
+import { addDiskFault } from '../fakes/fullDisk';
 import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
@@ -18,6 +19,7 @@ export function setUpBrowserPreview(deviceServices: Services) {
     SignaturePad: BrowserSignaturePad,
     files: browserFiles,
     network,
+    sqlite: addDiskFault(deviceServices.sqlite, () => browserFiles.state.isDiskFull),
     tokenStore: browserTokenStore,
   };
   return {

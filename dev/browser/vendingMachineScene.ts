@@ -14,7 +14,7 @@ export interface Viewpoint {
   rotation: number;
 }
 
-export const LABEL_VIEWPOINT: Viewpoint = { centerX: 678, centerY: 742, zoom: 2.7, rotation: 0.04 };
+export const LABEL_VIEWPOINT: Viewpoint = { centerX: 678, centerY: 808, zoom: 2.2, rotation: 0.04 };
 
 export const PHOTO_VIEWPOINTS: Viewpoint[] = [
   { centerX: 450, centerY: 600, zoom: 1, rotation: 0 },

@@ -28,7 +28,10 @@ export { expect } from '@playwright/test';
 
 export async function saveScreenshot(page: Page, name: string, isFullPage = false): Promise<void> {
   const { screenshotDirectory } = test.info().project.metadata;
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  // A lazy image that is out of view never completes.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => Object.assign(image, { loading: 'eager' }).complete),
+  );
   await page.screenshot({
     path: `${screenshotDirectory}/${name}.png`,
     animations: 'disabled',

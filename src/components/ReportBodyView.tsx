@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_PHOTO_COUNT } from '../domain/limits';
 import type { ReportBody } from '../domain/report';
 import { AppText } from './AppText';
 import { Card, Divider } from './Card';
@@ -19,8 +20,14 @@ function Note({ label, text }: { label: string; text: string }) {
   );
 }
 
+interface Props {
+  report: ReportBody;
+  /** The default keeps the photos on one row. */
+  photoColumnCount?: number;
+}
+
 /** Everything that the signatures cover. */
-export function ReportBodyView({ report }: { report: ReportBody }) {
+export function ReportBodyView({ report, photoColumnCount = MAX_PHOTO_COUNT }: Props) {
   return (
     <>
       <Card>
@@ -41,7 +48,9 @@ export function ReportBodyView({ report }: { report: ReportBody }) {
         {!!report.notes && <Note label="Notes" text={report.notes} />}
       </Card>
       {report.restockLines.length > 0 && <RestockList lines={report.restockLines} />}
-      {report.photos.length > 0 && <PhotoGrid photos={report.photos} columnCount={3} />}
+      {report.photos.length > 0 && (
+        <PhotoGrid photos={report.photos} columnCount={photoColumnCount} />
+      )}
     </>
   );
 }

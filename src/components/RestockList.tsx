@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { RestockLine } from '../domain/report';
 import { AppText } from './AppText';
 import { RowCard } from './Card';
-import { formatBatchAndExpiry, formatQuantity } from './reportLabels';
+import { formatBatch, formatExpiry, formatQuantity, joinDetails } from './reportLabels';
 
 export function RestockList({ lines }: { lines: RestockLine[] }) {
   return (
     <RowCard>
       {lines.map((line) => {
-        const details = formatBatchAndExpiry(line);
+        const details = joinDetails(formatBatch(line), formatExpiry(line));
         return (
           <View key={line.id} accessible style={styles.line}>
             <View style={styles.article}>

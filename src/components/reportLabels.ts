@@ -23,6 +23,10 @@ export function joinDetails(...parts: (string | null | false | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-export function formatBatchAndExpiry({ batch, expiry }: Pick<RestockLine, 'batch' | 'expiry'>) {
-  return joinDetails(batch && `Batch ${batch}`, expiry && `Expires ${formatDate(expiry)}`);
+export function formatBatch({ batch }: RestockLine): string | null {
+  return batch && `Batch ${batch}`;
+}
+
+export function formatExpiry({ expiry }: RestockLine): string | null {
+  return expiry && `Expires ${formatDate(expiry)}`;
 }

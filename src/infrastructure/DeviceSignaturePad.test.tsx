@@ -5,8 +5,8 @@ import { DeviceSignaturePad } from './DeviceSignaturePad';
 const mockInjectJavaScript = jest.fn();
 
 jest.mock('react-native-webview', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   return {
     WebView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({ injectJavaScript: mockInjectJavaScript }));

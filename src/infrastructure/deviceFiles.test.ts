@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { deviceFiles } from './deviceFiles';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
 const REQUEST = {

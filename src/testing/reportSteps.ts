@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { addDiskFault } from '../../dev/fakes/fullDisk';
 import { addDraft } from '../db/testing/factories';
 import { createPngDataUrl } from '../db/testing/images';
 import { renderApp } from './renderApp';
@@ -45,16 +46,6 @@ export function waitUntilSaved() {
 /** Makes every SQLite write fail as on a full disk while `disk.isFull` is true. */
 export function simulateDisk(services) {
   const disk = { isFull: false };
-  const { openConnection } = services.sqlite;
-  services.sqlite.openConnection = async (fileName) => {
-    const connection = await openConnection(fileName);
-    return {
-      ...connection,
-      async executeStatement(sql, parameters) {
-        if (disk.isFull && /^(insert|update)/i.test(sql)) throw new Error('SQLITE_FULL');
-        return connection.executeStatement(sql, parameters);
-      },
-    };
-  };
+  services.sqlite = addDiskFault(services.sqlite, () => disk.isFull);
   return disk;
 }

@@ -12,6 +12,8 @@ interface Props {
   contentFit: 'cover' | 'contain';
   /** The color of the loading and unavailable states, which must contrast with the parent. */
   placeholderColor: string;
+  /** Leaves the text out of the unavailable state. */
+  isSmall?: boolean;
   onPress?: () => void;
 }
 
@@ -21,6 +23,7 @@ export function MediaImage({
   accessibilityLabel,
   contentFit,
   placeholderColor,
+  isSmall = false,
   onPress,
 }: Props) {
   const { uri, isLoading, retry } = useMediaUri(mediaKey);
@@ -41,14 +44,16 @@ export function MediaImage({
         style={styles.placeholder}
       >
         <GallerySlashIcon size={22} color={placeholderColor} />
-        <AppText
-          variant="badge"
-          color={placeholderColor}
-          maxFontSizeMultiplier={1.2}
-          style={styles.message}
-        >
-          {'Not available\nTap to retry'}
-        </AppText>
+        {!isSmall && (
+          <AppText
+            variant="badge"
+            color={placeholderColor}
+            maxFontSizeMultiplier={1.2}
+            style={styles.message}
+          >
+            {'Not available\nTap to retry'}
+          </AppText>
+        )}
       </SpringPressable>
     );
   }

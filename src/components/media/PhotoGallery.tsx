@@ -35,6 +35,7 @@ export function PhotoGallery({ photos, initialIndex, onClose }: Props) {
         <FlatList
           horizontal
           pagingEnabled
+          bounces={false}
           showsHorizontalScrollIndicator={false}
           data={photos}
           initialScrollIndex={initialIndex}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPhotoKey, type Photo } from '../../domain/report';
@@ -14,21 +14,25 @@ interface Props {
   photos: Photo[];
   columnCount: number;
   onDelete?: (photo: Photo) => void;
+  /** Fills one more cell after the photos. */
+  children?: ReactNode;
 }
 
 /** Square thumbnails that open the full-screen gallery. */
-export function PhotoGrid({ photos, columnCount, onDelete }: Props) {
+export function PhotoGrid({ photos, columnCount, onDelete, children }: Props) {
   const palette = usePalette();
   const [galleryIndex, setGalleryIndex] = useState<number | null>(null);
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` } as const];
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <View key={photo.id} style={cellStyle}>
           <View style={[styles.thumbnail, { backgroundColor: palette.card }]}>
             <MediaImage
               mediaKey={getPhotoKey(photo)}
               accessibilityLabel={`Photo ${index + 1}`}
               contentFit="cover"
+              isSmall={columnCount > 3}
               placeholderColor={palette.secondaryText}
               onPress={() => setGalleryIndex(index)}
             />
@@ -36,7 +40,6 @@ export function PhotoGrid({ photos, columnCount, onDelete }: Props) {
           {onDelete && (
             <View style={styles.deleteButton}>
               <IconButton
-                variant="overlay"
                 icon={TrashIcon}
                 accessibilityLabel={`Delete photo ${index + 1}`}
                 onPress={() => onDelete(photo)}
@@ -45,6 +48,7 @@ export function PhotoGrid({ photos, columnCount, onDelete }: Props) {
           )}
         </View>
       ))}
+      {!!children && <View style={cellStyle}>{children}</View>}
       {galleryIndex !== null && (
         <PhotoGallery
           photos={photos}

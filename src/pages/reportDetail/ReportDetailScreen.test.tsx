@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { startCorrection } from '../../db/drafts';
 import { readReport } from '../../db/reports';
 import { sealTestReport, signAndSeal } from '../../db/testing/factories';
+import { getPhotoKey } from '../../domain/report';
+import { renderApp } from '../../testing/renderApp';
 import { pressControl, renderReportScreen } from '../../testing/reportSteps';
 
 const seedReport = (storage) => sealTestReport(storage, { tasks: ['repair'], photoCount: 2 });
@@ -47,6 +49,32 @@ it('says when the report is not on this phone', async () => {
   await renderReportScreen('ReportDetail', async () => 'absent-id');
 
   expect(await screen.findByText("This report isn't on this phone")).toBeOnTheScreen();
+});
+
+describe('a photo that is only in the cloud', () => {
+  async function openReportWithoutPhoto() {
+    const app = await renderApp({ seed: seedReport });
+    const readSealedReport = () => readReport(app.storage, app.seeded);
+    await waitFor(async () => expect((await readSealedReport()).syncState).toBe('synced'));
+    await app.storage.media.deleteFile(getPhotoKey((await readSealedReport()).content.photos[0]));
+    await app.setOffline(true);
+    await app.navigate('ReportDetail', { reportId: app.seeded });
+    return app;
+  }
+
+  it('shows as unavailable while offline', async () => {
+    await openReportWithoutPhoto();
+
+    expect(await screen.findByLabelText(/Photo 1 isn't on this phone/)).toBeOnTheScreen();
+  });
+
+  it('is downloaded when the connection returns', async () => {
+    const app = await openReportWithoutPhoto();
+
+    await app.setOffline(false);
+
+    expect(await screen.findByRole('button', { name: 'View Photo 1' })).toBeOnTheScreen();
+  });
 });
 
 describe('sync state', () => {

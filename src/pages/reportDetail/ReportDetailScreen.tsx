@@ -88,7 +88,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
       <RowCard>
         <SyncStateRow report={report} />
       </RowCard>
-      <ReportBodyView report={content} />
+      <ReportBodyView report={content} photoColumnCount={3} />
       <SectionHeader title="Signatures" />
       {content.signatures.map((signature) => (
         <SignatureCard key={signature.id} signature={signature} />
@@ -100,7 +100,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
           <AppText tone="neutral">
             {correctedByReportId
               ? 'This report already has a correction. Open that one to correct it again.'
-              : "A sealed report can't be changed. A correction is a new, prefilled report that both of you sign again."}
+              : "A sealed report can't be changed. A correction is a new, prefilled report that you and the customer sign."}
           </AppText>
           {!correctedByReportId && (
             <Button label="Start a correction" icon={Edit2Icon} onPress={openCorrectionDraft} />

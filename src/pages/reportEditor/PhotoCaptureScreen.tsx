@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CameraProblemState } from '../../components/camera/CameraProblemState';
@@ -31,11 +31,15 @@ export function PhotoCaptureScreen({ route, navigation }: ScreenProps<'PhotoCapt
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
+  const mustClose = isFocused && photos.length >= MAX_PHOTO_COUNT;
+  useEffect(() => {
+    if (mustClose) navigation.goBack();
+  }, [mustClose, navigation]);
+
   // Each photo joins the draft before the next is taken, so a terminated app loses none of them.
   async function capturePhoto() {
     if (!photoViewRef.current) return;
     await addPhoto(storage, reportId, await photoViewRef.current.takePhoto());
-    if (photos.length + 1 >= MAX_PHOTO_COUNT && navigation.isFocused()) navigation.goBack();
   }
 
   if (cameraAccess.problem) {
@@ -56,19 +60,21 @@ export function PhotoCaptureScreen({ route, navigation }: ScreenProps<'PhotoCapt
 
   return (
     <View style={styles.screen}>
-      {cameraAccess.canMount && isFocused && (
-        <PhotoView
-          ref={photoViewRef}
-          isTorchOn={isTorchOn}
-          onReady={() => setIsReady(true)}
-          onError={cameraAccess.reportFailure}
+      <View style={styles.viewfinder}>
+        {cameraAccess.canMount && isFocused && (
+          <PhotoView
+            ref={photoViewRef}
+            isTorchOn={isTorchOn}
+            onReady={() => setIsReady(true)}
+            onError={cameraAccess.reportFailure}
+          />
+        )}
+        <OverlayHeader
+          title="Add photos"
+          onBack={navigation.goBack}
+          trailing={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         />
-      )}
-      <OverlayHeader
-        title="Add photos"
-        onBack={navigation.goBack}
-        trailing={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
-      />
+      </View>
       <ShutterBar
         photos={photos}
         isReady={isReady}
@@ -81,9 +87,6 @@ export function PhotoCaptureScreen({ route, navigation }: ScreenProps<'PhotoCapt
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
-    justifyContent: 'space-between',
-    backgroundColor: FIXED_COLORS.cameraBackground,
-  },
+  screen: { flex: 1, backgroundColor: FIXED_COLORS.cameraBackground },
+  viewfinder: { flex: 1 },
 });

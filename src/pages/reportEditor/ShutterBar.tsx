@@ -6,7 +6,7 @@ import { SpringPressable } from '../../components/SpringPressable';
 import { useBottomInset } from '../../components/useBottomInset';
 import { MAX_PHOTO_COUNT } from '../../domain/limits';
 import { getPhotoKey, type Photo } from '../../domain/report';
-import { FIXED_COLORS, GUTTER, HEIGHT, RADIUS } from '../../theme';
+import { DARK_PALETTE, FIXED_COLORS, GUTTER, HEIGHT, RADIUS } from '../../theme';
 
 interface Props {
   photos: Photo[];
@@ -29,6 +29,7 @@ export function ShutterBar({ photos, isReady, isCapturing, onCapture, onDone }: 
                 mediaKey={getPhotoKey(photo)}
                 accessibilityLabel={`Photo ${index + 1}`}
                 contentFit="cover"
+                isSmall
                 placeholderColor={FIXED_COLORS.onDark}
               />
             )}
@@ -56,7 +57,7 @@ export function ShutterBar({ photos, isReady, isCapturing, onCapture, onDone }: 
           </View>
         </SpringPressable>
         <View style={styles.doneArea}>
-          <SpringPressable onPress={onDone} style={styles.doneButton}>
+          <SpringPressable disabled={isCapturing} onPress={onDone} style={styles.doneButton}>
             <AppText variant="strong" color={FIXED_COLORS.onDark} maxFontSizeMultiplier={1.3}>
               Done
             </AppText>
@@ -71,9 +72,7 @@ const styles = StyleSheet.create({
   bar: {
     gap: 18,
     padding: GUTTER,
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-    backgroundColor: 'rgba(20, 17, 16, 0.86)',
+    backgroundColor: DARK_PALETTE.background,
   },
   slots: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
   slot: {

@@ -1,8 +1,8 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { AddIcon, SearchStatusIcon, Warning2Icon } from '../../components/icons';
+import { AddIcon, SearchNormal1Icon, Warning2Icon } from '../../components/icons';
 import { INVALID_MACHINE_CODE_MESSAGE } from '../../domain/machineCode';
-import { useCurrentUser, useEntitlementState } from '../../redux/hooks';
+import { useCurrentUser, useEntitlementState, useMayBeOutOfDate } from '../../redux/hooks';
 import type { LookupFailure } from './useMachineLookup';
 
 interface Props {
@@ -13,6 +13,7 @@ interface Props {
 export function LookupFailureBanner({ failure, onRegister }: Props) {
   const isAdmin = useCurrentUser().role === 'admin';
   const ownerName = useEntitlementState().entitlement?.ownerName;
+  const mayBeOutOfDate = useMayBeOutOfDate();
 
   if (failure.kind !== 'unknown') {
     const isInvalid = failure.kind === 'invalid';
@@ -31,17 +32,16 @@ export function LookupFailureBanner({ failure, onRegister }: Props) {
   }
 
   const contact = ownerName ? `${ownerName} or another admin` : 'an admin';
+  const advice = isAdmin
+    ? 'Add its location and customer to start reporting.'
+    : `Ask ${contact} to register this machine.`;
   return (
     <>
       <Banner
         tone="warning"
-        icon={SearchStatusIcon}
+        icon={SearchNormal1Icon}
         title={`${failure.code} isn't registered`}
-        message={
-          isAdmin
-            ? 'Add its location and customer to start reporting.'
-            : `Ask ${contact} to register this machine.`
-        }
+        message={mayBeOutOfDate ? `This phone may be out of date. ${advice}` : advice}
       />
       {isAdmin && (
         <Button label="Register machine" icon={AddIcon} onPress={() => onRegister(failure.code)} />

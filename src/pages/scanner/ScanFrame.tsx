@@ -2,50 +2,50 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { FIXED_COLORS, GUTTER, RADIUS } from '../../theme';
+import { FIXED_COLORS, GUTTER } from '../../theme';
 
+const FRAME_SIZE = 230;
 const CORNERS_PATH =
-  'M2 24V14A12 12 0 0 1 14 2H24 M76 2H86A12 12 0 0 1 98 14V24 ' +
-  'M98 76V86A12 12 0 0 1 86 98H76 M24 98H14A12 12 0 0 1 2 86V76';
+  'M1 24V13A12 12 0 0 1 13 1H24 M76 1H87A12 12 0 0 1 99 13V24 ' +
+  'M99 76V87A12 12 0 0 1 87 99H76 M24 99H13A12 12 0 0 1 1 87V76';
 
+/** Dims the camera view around a window that stays in place when the panel or the keyboard opens. */
 export function ScanFrame() {
   return (
     <View style={styles.area}>
-      <View style={styles.frame}>
-        <Svg aria-hidden viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+      <View style={styles.window}>
+        <Svg aria-hidden viewBox="0 0 100 100" width={FRAME_SIZE} height={FRAME_SIZE}>
           <Path
             d={CORNERS_PATH}
             fill="none"
             stroke={FIXED_COLORS.onDark}
-            strokeWidth={2.2}
+            strokeWidth={2}
             strokeLinecap="round"
           />
         </Svg>
       </View>
-      <View style={styles.hint}>
-        <AppText variant="caption" color={FIXED_COLORS.onDark} maxFontSizeMultiplier={1.3}>
-          Point at the QR code on the machine
-        </AppText>
-      </View>
+      <AppText
+        variant="strong"
+        color={FIXED_COLORS.onDark}
+        maxFontSizeMultiplier={1.3}
+        style={styles.hint}
+      >
+        Point at the QR code on the machine
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   area: {
-    flex: 1,
+    position: 'absolute',
+    top: '38%',
+    left: 0,
+    right: 0,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    paddingHorizontal: GUTTER,
-    paddingBottom: 16,
-    overflow: 'hidden',
+    gap: 18,
+    marginTop: -FRAME_SIZE / 2,
   },
-  frame: { width: 240, height: 240, flexShrink: 1 },
-  hint: {
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.scrim,
-  },
+  window: { borderRadius: 30, boxShadow: `0 0 0 900px ${FIXED_COLORS.scrim}` },
+  hint: { paddingHorizontal: GUTTER, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/Button';
@@ -39,7 +39,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
       <TextField
         label="Machine code"
         icon={ScanBarcodeIcon}
-        placeholder="Type the code on the label"
+        placeholder="Type the code"
         value={typedCode}
         onChangeText={(text) => {
           setTypedCode(text);
@@ -85,21 +85,29 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
           onError={cameraAccess.reportFailure}
         />
       )}
+      <ScanFrame />
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <OverlayHeader
           title="Scan a machine"
           onBack={navigation.goBack}
           trailing={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         />
-        <ScanFrame />
-        <View style={[styles.panel, { backgroundColor, paddingBottom }]}>{manualEntry}</View>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.panel, { backgroundColor }]}
+          contentContainerStyle={[styles.panelContent, { paddingBottom }]}
+        >
+          {manualEntry}
+        </ScrollView>
       </KeyboardAvoidingView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: FIXED_COLORS.cameraBackground },
-  overlay: { flex: 1 },
-  panel: { gap: BLOCK_GAP, padding: GUTTER, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: FIXED_COLORS.cameraBackground },
+  overlay: { flex: 1, justifyContent: 'space-between' },
+  panel: { flexGrow: 0, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  panelContent: { gap: BLOCK_GAP, padding: GUTTER },
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,16 +21,18 @@ import { useBackOverride } from './useBackOverride';
 export function SealedStep({ report, onDone }: { report: SealedReport; onDone: () => void }) {
   const { content } = report;
   const topInset = useSafeAreaInsets().top;
+  // Done replaces Finish, so the second tap of a double tap would open Home for the customer.
+  const [isDoneEnabled, setIsDoneEnabled] = useState(false);
   useBackOverride(onDone);
   useEffect(playSuccessHaptic, []);
 
   return (
     <Screen
       header={<View style={{ height: topInset }} />}
-      footer={<Button label="Done" icon={Home2Icon} onPress={onDone} />}
+      footer={<Button label="Done" icon={Home2Icon} isDisabled={!isDoneEnabled} onPress={onDone} />}
     >
       <View style={styles.hero}>
-        <SealMark />
+        <SealMark onSettled={() => setIsDoneEnabled(true)} />
         <AppText variant="title" role="heading" aria-live="polite" style={styles.title}>
           Report sealed
         </AppText>

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: LIGHT_PALETTE.divider,
   },
-  clearButton: { position: 'absolute', top: -8, right: 0 },
+  clearButton: { position: 'absolute', top: -6, right: 0 },
 });

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { EmptyState } from '../../../components/EmptyState';
-import { CameraIcon, GalleryIcon } from '../../../components/icons';
 import { PhotoGrid } from '../../../components/media/PhotoGrid';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useUserAction } from '../../../components/useUserAction';
@@ -14,6 +11,7 @@ import type { Photo } from '../../../domain/report';
 import { useUserStorage } from '../../../redux/hooks';
 import { useEditor } from '../EditorContext';
 import { EditorPage } from '../EditorPage';
+import { AddPhotoTile } from './AddPhotoTile';
 
 export function PhotosTab() {
   const navigation = useNavigation();
@@ -30,22 +28,16 @@ export function PhotosTab() {
   return (
     <EditorPage>
       <SectionHeader title="Photos" caption={`${photos.length} of ${MAX_PHOTO_COUNT}`} />
-      {photos.length > 0 ? (
-        <PhotoGrid photos={photos} columnCount={2} onDelete={setPhotoToDelete} />
-      ) : (
-        <EmptyState
-          icon={GalleryIcon}
-          title="No photos yet"
-          message={`Show the machine's condition or a fault in up to ${MAX_PHOTO_COUNT} photos.`}
+      <PhotoGrid
+        photos={photos}
+        columnCount={photos.length > 0 ? 2 : 1}
+        onDelete={setPhotoToDelete}
+      >
+        <AddPhotoTile
+          photoCount={photos.length}
+          onPress={() => navigation.navigate('PhotoCapture', { reportId })}
         />
-      )}
-      <Button
-        variant="secondary"
-        icon={CameraIcon}
-        label="Add photo"
-        isDisabled={photos.length >= MAX_PHOTO_COUNT}
-        onPress={() => navigation.navigate('PhotoCapture', { reportId })}
-      />
+      </PhotoGrid>
       {photoToDelete && (
         <ConfirmSheet
           title="Delete this photo?"

@@ -5,9 +5,15 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
 import { TrashIcon } from '../../../components/icons';
-import { formatBatchAndExpiry, joinDetails, UNIT_LABELS } from '../../../components/reportLabels';
+import {
+  formatBatch,
+  formatExpiry,
+  joinDetails,
+  UNIT_LABELS,
+} from '../../../components/reportLabels';
 import { SpringPressable } from '../../../components/SpringPressable';
 import { TextField } from '../../../components/TextField';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { removeRestockLine, updateRestockLine } from '../../../db/draftEdits';
 import type { RestockLine } from '../../../domain/report';
 import { useUserStorage } from '../../../redux/hooks';
@@ -18,6 +24,7 @@ import { QuantityStepper } from './QuantityStepper';
 export function RestockLineRow({ line }: { line: RestockLine }) {
   const storage = useUserStorage();
   const { draft, saver } = useEditor();
+  const isCompact = useIsCompact();
   const [isExpanded, setIsExpanded] = useState(false);
   const { value, error, changeValue } = useSavedValue(
     line.id,
@@ -28,16 +35,17 @@ export function RestockLineRow({ line }: { line: RestockLine }) {
 
   return (
     <View style={styles.line}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isCompact && styles.wideSummary]}>
         <SpringPressable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.article}
+          style={[styles.article, !isCompact && styles.wideArticle]}
         >
           <AppText variant="strong">{line.articleName}</AppText>
           <AppText variant="caption">
-            {joinDetails(UNIT_LABELS[line.unit], formatBatchAndExpiry(line))}
+            {joinDetails(UNIT_LABELS[line.unit], formatBatch(line))}
           </AppText>
+          {!!line.expiry && <AppText variant="caption">{formatExpiry(line)}</AppText>}
         </SpringPressable>
         <QuantityStepper
           articleName={line.articleName}
@@ -82,6 +90,8 @@ export function RestockLineRow({ line }: { line: RestockLine }) {
 
 const styles = StyleSheet.create({
   line: { gap: BLOCK_GAP, paddingVertical: 14 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  article: { flex: 1, justifyContent: 'center', minHeight: HEIGHT.touchTarget },
+  summary: { gap: 10 },
+  wideSummary: { flexDirection: 'row', alignItems: 'center' },
+  article: { justifyContent: 'center', minHeight: HEIGHT.touchTarget },
+  wideArticle: { flex: 1 },
 });

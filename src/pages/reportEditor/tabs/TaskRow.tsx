@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import {
-  BoxAddIcon,
   BoxIcon,
-  BoxRemoveIcon,
   BroomIcon,
+  ElectricityIcon,
+  EyeIcon,
   MoreIcon,
-  SearchStatusIcon,
   Setting2Icon,
   TickSquareIcon,
+  TruckIcon,
   type Icon,
 } from '../../../components/icons';
 import { IconTile } from '../../../components/IconTile';
@@ -26,11 +26,11 @@ import { useEditor, useSavedValue } from '../EditorContext';
 
 const TASK_ICONS: Record<TaskType, Icon> = {
   cleaning: BroomIcon,
-  installation: BoxAddIcon,
+  installation: ElectricityIcon,
   refill: BoxIcon,
   repair: Setting2Icon,
-  inspection: SearchStatusIcon,
-  removal: BoxRemoveIcon,
+  inspection: EyeIcon,
+  removal: TruckIcon,
   other: MoreIcon,
 };
 
