@@ -26,6 +26,7 @@ class Organization(Base):
     # None means that the organization has never subscribed.
     subscription_expires_at: Mapped[datetime | None]
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    restored_at: Mapped[datetime | None]
     last_changed_at: Mapped[datetime] = mapped_column(default=INITIAL_CHANGE_STAMP)
     # The head of the audit chain.
     audit_sequence: Mapped[int] = mapped_column(BigInteger, default=0)

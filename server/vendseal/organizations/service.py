@@ -96,6 +96,7 @@ def transfer_ownership(writer: OrganizationWriter, email: str) -> None:
 
 def reset_sync_epoch(writer: OrganizationWriter) -> None:
     writer.organization.sync_epoch = uuid4()
+    writer.organization.restored_at = writer.now
     writer.publish(LiveEvent.DATA_CHANGED)
 
 

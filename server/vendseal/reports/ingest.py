@@ -7,8 +7,15 @@ from sqlalchemy import select
 
 from vendseal.audit.models import AuditEntity
 from vendseal.database import copy_rows
-from vendseal.errors import ApiError, ForbiddenError, HashMismatchError, SealedError
+from vendseal.errors import (
+    ApiError,
+    ForbiddenError,
+    HashMismatchError,
+    MissingReferenceError,
+    SealedError,
+)
 from vendseal.organizations.writer import OrganizationWriter
+from vendseal.reports.content import ReportContent
 from vendseal.reports.corrections import mark_superseded_reports
 from vendseal.reports.document import (
     PreparedReport,
@@ -18,7 +25,8 @@ from vendseal.reports.document import (
 )
 from vendseal.reports.last_visits import update_last_visits
 from vendseal.reports.models import Report, RestockLine
-from vendseal.reports.references import IDS, References
+from vendseal.reports.recovery import is_recovering, rebuild_missing_rows
+from vendseal.reports.references import IDS, References, ResolvedMachine
 
 
 class Receipt(NamedTuple):
@@ -48,7 +56,8 @@ class ReportBatch:
         self._writer = writer
         self._author = (str(writer.org_id), str(writer.actor_id))
         self._receipts = {row.id: Receipt(*row[1:]) for row in stored_rows}
-        self._references = References(writer, [report.content for report in reports])
+        self._contents = [report.content for report in reports]
+        self._references = References(writer, self._contents)
         self._report_rows: list[dict[str, Any]] = []
         self._line_rows: list[dict[str, Any]] = []
         self._linked_ids: list[UUID] = []
@@ -69,9 +78,19 @@ class ReportBatch:
         self._receipts[report.id] = self._accept(report)
         return self._receipts[report.id]._replace(is_new=True)
 
+    def _resolve_references(self, content: ReportContent) -> ResolvedMachine:
+        try:
+            return self._references.resolve(content)
+        except MissingReferenceError:
+            if not is_recovering(self._writer):
+                raise
+        rebuild_missing_rows(self._writer, content)
+        self._references = References(self._writer, self._contents)
+        return self._references.resolve(content)
+
     def _accept(self, report: PreparedReport) -> Receipt:
         writer, content = self._writer, report.content
-        machine = self._references.resolve(content)
+        machine = self._resolve_references(content)
         self._references.archive_deleted_articles(content)
         has_customer_mismatch = machine.customer_id != content.customer_id
         details = create_receipt_details(machine.id, has_customer_mismatch)
