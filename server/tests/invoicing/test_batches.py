@@ -1,6 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from tests.invoicing.support import DECEMBER, NOVEMBER, OCTOBER, URL, Invoicing
+from vendseal.invoicing import service
+from vendseal.invoicing.files import render_files
 
 
 def test_batch_marks_its_reports_as_invoiced(invoicing, admin, refill):
@@ -141,3 +143,19 @@ def test_carried_report_is_not_pointed_out_as_left_behind(invoicing, refill):
     refill("2026-10-20", 1)
 
     assert invoicing.get_draft(NOVEMBER)["earlierReportCount"] == 0
+
+
+def test_correction_pushed_while_a_batch_is_written_is_reversed_by_the_next(
+    invoicing, refill, monkeypatch
+):
+    original = refill("2026-11-03", 10)
+
+    def push_and_render(*arguments):
+        refill("2026-11-04", 20, corrects=original)
+        return render_files(*arguments)
+
+    with monkeypatch.context() as patch:
+        patch.setattr(service, "render_files", push_and_render)
+        invoicing.create_batch(NOVEMBER)
+
+    assert invoicing.get_goods_quantities(invoicing.create_batch(DECEMBER)) == [20, -10]

@@ -28,7 +28,6 @@ from vendseal.invoicing.statements import build_statements, summarize_customers
 from vendseal.office.paging import Page, PageQuery, fetch_page
 from vendseal.office.period import OrgTimeZone
 from vendseal.organizations.models import User
-from vendseal.organizations.writer import lock_organization
 
 router = APIRouter(prefix="/api/office/invoicing", tags=["invoicing"])
 
@@ -87,8 +86,7 @@ def get_draft_statement(
 def create_invoice_batch(
     scope: InvoiceScope, admin: CurrentAdmin, session: SessionDep, services: ServicesDep
 ) -> BatchReference:
-    with lock_organization(session, services, admin.org_id, admin.user_id) as writer:
-        return BatchReference.model_validate(service.create_batch(writer, scope))
+    return BatchReference.model_validate(service.create_batch(session, services, admin, scope))
 
 
 @router.get("/batches")
@@ -133,8 +131,7 @@ def download_invoice_file(
 def void_invoice_batch(
     batch_id: UUID, admin: CurrentAdmin, session: SessionDep, services: ServicesDep
 ) -> None:
-    with lock_organization(session, services, admin.org_id, admin.user_id) as writer:
-        service.void_batch(writer, batch_id)
+    service.void_batch(session, services, admin, batch_id)
 
 
 def find_statement(statements: list[Statement], customer_id: UUID) -> Statement:
