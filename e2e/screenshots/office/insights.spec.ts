@@ -17,10 +17,11 @@ test('insights', async ({ page, devServer, organization }) => {
   }
 
   await page.goto('/office/insights?from=2020-01-01&to=2020-01-31');
-  await page.getByText('Nothing restocked in this period').waitFor();
+  await page.getByText('Tasks per worker').waitFor({ state: 'detached' });
+  await page.getByText('Changing rooms').waitFor();
   await saveWhenLoaded(page, 'insights-empty-period', true);
   await page.goto('/office/insights?from=2020-02-01&to=2020-01-01');
-  await page.getByRole('alert').waitFor();
+  await page.getByText('Check the filters').waitFor();
   await saveWhenLoaded(page, 'insights-invalid-filter');
 
   const insightRequests = /\/api\/office\/(insights|reports)/;

@@ -1,12 +1,11 @@
 import { Button, Group, Skeleton, Stack, UnstyledButton } from '@mantine/core';
-import { ArrowDown, ArrowUp, FilterSearch, SearchStatus } from 'iconsax-reactjs';
+import { ArrowDown, ArrowUp, SearchStatus } from 'iconsax-reactjs';
 import type { MouseEvent, ReactNode } from 'react';
 import { Link, type To, useNavigate } from 'react-router';
 
-import { getErrorMessageWithField, hasStatus } from '../api/errors';
 import classes from './DataTable.module.css';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { ErrorState } from './ErrorState';
+import { FilterErrorState } from './FilterErrorState';
 import { Pager, type Paging } from './Pager';
 
 export interface Column<Row> {
@@ -69,18 +68,11 @@ function TableContent<Row>(props: DataTableProps<Row>) {
     </Button>
   );
 
-  if (hasStatus(query?.error, 422)) {
+  if (query?.error) {
     return (
-      <EmptyState
-        icon={FilterSearch}
-        tone="warning"
-        title="Check the filters"
-        description={getErrorMessageWithField(query.error)}
-        action={clearButton}
-      />
+      <FilterErrorState error={query.error} onRetry={query.refetch} clearButton={clearButton} />
     );
   }
-  if (query?.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (!rows) {
     return (
       <Stack gap="sm" py="sm" role="status" aria-label="Loading">

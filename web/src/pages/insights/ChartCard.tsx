@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 
 import { Card } from '../../components/Card';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PageErrorState } from '../../components/PageErrorState';
 import classes from './insights.module.css';
 import { useInsightFilter } from './useInsightFilter';
 
@@ -34,7 +34,7 @@ export const NO_VISITS: EmptyStateProps = {
 
 /** Returns the rows of a ranking that a chart has room for. */
 export function getTopRows<Row>(rows: Row[] | undefined, { table }: ChartProps): Row[] {
-  return rows?.slice(0, table ? 10 : 6) ?? [];
+  return rows?.slice(0, table ? 10 : 5) ?? [];
 }
 
 export function ChartCard(props: ChartCardProps) {
@@ -79,7 +79,7 @@ export function ChartCard(props: ChartCardProps) {
 }
 
 function ChartContent({ query, isEmpty, empty = NO_VISITS, children }: ChartCardProps) {
-  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.error) return <PageErrorState query={query} />;
   if (query.data === undefined) {
     return (
       <Stack gap="lg" py="sm" role="status" aria-label="Loading">

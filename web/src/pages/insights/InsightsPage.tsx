@@ -6,11 +6,12 @@ import { Link } from 'react-router';
 import { api } from '../../api/client';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { PageErrorState } from '../../components/PageErrorState';
 import { PageHeader } from '../../components/PageHeader';
 import { formatPeriod } from '../../format/periods';
 import { useDateFormat } from '../../format/useDateFormat';
 import { TotalTiles } from '../reports/TotalTiles';
+import { NO_VISITS } from './ChartCard';
 import { InsightFilters } from './InsightFilters';
 import { INSIGHTS } from './insights';
 import classes from './insights.module.css';
@@ -48,6 +49,8 @@ function Overview() {
     { params: { query: filter } },
     { placeholderData: keepPreviousData },
   );
+  const hasVisits = totals.data?.visitCount !== 0;
+  const shownInsights = INSIGHTS.filter(({ ignoresPeriod }) => hasVisits || ignoresPeriod);
 
   return (
     <>
@@ -58,13 +61,18 @@ function Overview() {
       />
       {totals.error ? (
         <Card>
-          <ErrorState error={totals.error} onRetry={totals.refetch} />
+          <PageErrorState query={totals} />
         </Card>
       ) : (
         <>
           <TotalTiles totals={totals.data} isError={false} />
           <div className={classes.grid}>
-            {INSIGHTS.map(({ name, title, Chart }) => (
+            {!hasVisits && (
+              <Card>
+                <EmptyState {...NO_VISITS} />
+              </Card>
+            )}
+            {shownInsights.map(({ name, title, Chart }) => (
               <Chart key={name} name={name} title={title} />
             ))}
           </div>

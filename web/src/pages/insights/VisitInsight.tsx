@@ -45,9 +45,11 @@ export function VisitChart(props: ChartProps) {
         textColor="var(--color-secondary-text)"
         cursorFill="var(--color-input)"
         maxBarWidth={44}
+        barChartProps={{ margin: { top: 10, left: 10 } }}
         valueFormatter={formatNumber}
         xAxisProps={{
           minTickGap: 28,
+          interval: 'equidistantPreserveStart',
           tickFormatter: (day: string) => dayjs(day).format(TICK_FORMATS[interval]),
         }}
         yAxisProps={{ allowDecimals: false, width: 'auto' }}

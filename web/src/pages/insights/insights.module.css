@@ -3,7 +3,8 @@
   grid-template-columns: repeat(auto-fit, minmax(max(26rem, 40%), 1fr));
   gap: 0.875rem;
 
-  & > :first-child {
+  & > :first-child,
+  & > :last-child:nth-child(even) {
     grid-column: 1 / -1;
   }
 }
@@ -55,4 +56,8 @@
   grid-column: 1 / -1;
   gap: 2px;
   background: var(--color-input);
+
+  & > :only-child {
+    border-radius: inherit;
+  }
 }

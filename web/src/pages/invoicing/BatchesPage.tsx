@@ -13,7 +13,6 @@ import { formatPeriod } from '../../format/periods';
 import { useDateFormat } from '../../format/useDateFormat';
 import { useUrlParams } from '../../hooks/useUrlParams';
 import { BatchStatus } from './BatchStatus';
-import { InvoicingTabs } from './InvoicingTabs';
 
 export function BatchesPage() {
   const [params, updateParams] = useUrlParams();
@@ -45,8 +44,11 @@ export function BatchesPage() {
 
   return (
     <>
-      <PageHeader title="Invoicing" subtitle={`Newest batch first · times in ${timeZone}`} />
-      <InvoicingTabs path="/invoicing/batches" />
+      <PageHeader
+        title="Invoice batches"
+        subtitle={`Newest first · times in ${timeZone}`}
+        backLink={{ to: '/invoicing', label: 'Back to Invoicing' }}
+      />
       <Card>
         <DataTable
           label="Invoice batches"

@@ -5,9 +5,9 @@ import { Link } from 'react-router';
 import { api, type Schemas } from '../../api/client';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
+import { PageErrorState } from '../../components/PageErrorState';
 import { PageHeader } from '../../components/PageHeader';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { formatDate } from '../../format/dates';
@@ -16,7 +16,6 @@ import { formatPeriod, getPresetPeriod, type Period } from '../../format/periods
 import { useDateFormat } from '../../format/useDateFormat';
 import { useUrlParams } from '../../hooks/useUrlParams';
 import { CreateBatchButton } from './CreateBatchButton';
-import { InvoicingTabs } from './InvoicingTabs';
 import { StatementBrowser, type StatementSummary } from './StatementBrowser';
 import { StatementCard } from './StatementCard';
 import { StatementTiles } from './StatementTiles';
@@ -43,11 +42,18 @@ export function InvoicingPage() {
               presets={['lastMonth', 'thisMonth']}
               onChange={updateParams}
             />
+            <Button
+              component={Link}
+              to="/invoicing/batches"
+              variant="default"
+              leftSection={<ReceiptText size={18} aria-hidden />}
+            >
+              Batches
+            </Button>
             <CreateBatchButton scope={period} customers={draft?.customers ?? []} />
           </>
         }
       />
-      <InvoicingTabs path="/invoicing" />
       {draft && (
         <EarlierReportsNotice
           draft={draft}
@@ -57,13 +63,7 @@ export function InvoicingPage() {
       {draft ? (
         <DraftStatements period={period} customers={draft.customers} />
       ) : (
-        <Card>
-          {query.error ? (
-            <ErrorState error={query.error} onRetry={query.refetch} />
-          ) : (
-            <LoadingState />
-          )}
-        </Card>
+        <Card>{query.error ? <PageErrorState query={query} /> : <LoadingState />}</Card>
       )}
     </>
   );
@@ -87,7 +87,7 @@ function EarlierReportsNotice({ draft, onInclude }: EarlierReportsNoticeProps) {
         </Button>
       }
     >
-      The first is from {formatDate(earliestDay)}. This period leaves them out.
+      Extend the period back to {formatDate(earliestDay)} to bill everything in one batch.
     </Notice>
   );
 }

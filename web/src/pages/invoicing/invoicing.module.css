@@ -57,4 +57,10 @@
     font-size: 0.78125rem;
     font-weight: 600;
   }
+
+  & th:first-child {
+    color: var(--color-text);
+    font-size: var(--mantine-font-size-md);
+    font-weight: 700;
+  }
 }
