@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { User } from '../src/domain/entities';
+import type { Article, Customer, Machine, User } from '../src/domain/entities';
 
 export interface Account {
   user: User;
@@ -21,6 +21,17 @@ export interface OrganizationOptions {
   technicianCount?: number;
 }
 
+/** What the server stores for one organization, read without the sync protocol. */
+export interface OrganizationSnapshot {
+  customers: Customer[];
+  articles: Article[];
+  machines: (Machine & Record<'lastServiceReportId' | 'lastRestockReportId', string | null>)[];
+  reports: { id: string; technicianId: string; contentHash: string; auditEntryCount: number }[];
+  /** The SHA-256 of each stored file's bytes, by key. */
+  fileHashes: Record<string, string>;
+  auditProblems: string[];
+}
+
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 /** A client for the routes that only the dev server has. */
@@ -35,6 +46,9 @@ export function createDevServerClient(apiUrl: string) {
     /** Null revokes the subscription. */
     async setSubscription(orgId: string, expiresAt: string | null): Promise<void> {
       await http.post('/subscription', { orgId, expiresAt });
+    },
+    async getSnapshot(orgId: string): Promise<OrganizationSnapshot> {
+      return (await http.get<OrganizationSnapshot>(`/organizations/${orgId}/snapshot`)).data;
     },
     async getLastCode(email: string): Promise<string> {
       return (await http.get<{ code: string }>('/last-code', { params: { email } })).data.code;
