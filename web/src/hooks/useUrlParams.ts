@@ -13,7 +13,8 @@ export function useUrlParams() {
 
   function updateParams(changes: object): void {
     const nextParams = toSearchParams({ ...params, page: undefined, ...changes });
-    void navigate({ search: nextParams.toString(), hash }, { replace: true });
+    // Rendering at once keeps the next change from merging into outdated `params`.
+    void navigate({ search: nextParams.toString(), hash }, { replace: true, flushSync: true });
   }
 
   return [params, updateParams] as const;
