@@ -33,6 +33,9 @@ export type Forward = (
 /** Decides what happens to one request. A null reply breaks the connection. */
 export type Handler = (request: ProxiedRequest, forward: Forward) => Promise<Reply | null>;
 
+/** Below the server's own 5 s, so that a reused connection is never one that it is closing. */
+const IDLE_SOCKET_TIMEOUT_MS = 1000;
+
 export const passThrough: Handler = (request, forward) => forward(request);
 
 export type Proxy = Awaited<ReturnType<typeof startProxy>>;
@@ -50,7 +53,7 @@ function sendReply(response: ServerResponse, reply: Reply | null): void {
 
 /** The network between one phone and the server, on real sockets. Assign `handler` to inject faults. */
 export async function startProxy(serverUrl: string) {
-  const agent = new Agent();
+  const agent = new Agent({ keepAlive: true, timeout: IDLE_SOCKET_TIMEOUT_MS });
   const activeExchanges = new Set<Promise<void>>();
 
   const forward: Forward = ({ method, path, headers, body }, options) =>

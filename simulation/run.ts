@@ -25,6 +25,13 @@ function getPositiveOption(name: keyof typeof options): number {
 
 const eventCounts = new Map<string, number>();
 
+// After Ctrl-C the running schedules finish, so that the server and its database are removed.
+let isInterrupted = false;
+process.once('SIGINT', () => {
+  isInterrupted = true;
+  process.exitCode = 130;
+});
+
 function recordEvent(name: string): void {
   eventCounts.set(name, (eventCounts.get(name) ?? 0) + 1);
 }
@@ -32,7 +39,7 @@ function recordEvent(name: string): void {
 async function runSeeds(seeds: number[], parallelCount: number): Promise<void> {
   const server = await startSimulationServer();
   async function runWorker(): Promise<void> {
-    for (let seed = seeds.shift(); seed; seed = seeds.shift()) {
+    for (let seed = seeds.shift(); seed && !isInterrupted; seed = seeds.shift()) {
       try {
         await runSchedule(server, seed, recordEvent);
         recordEvent('passedSchedule');
@@ -57,6 +64,7 @@ async function runSimulation(): Promise<void> {
     (_, index) => firstSeed + index,
   );
   for (const chunk of splitIntoChunks(seeds, SCHEDULES_PER_SERVER)) {
+    if (isInterrupted) break;
     console.error(`Seeds ${chunk[0]} to ${chunk.at(-1)}`);
     await runSeeds(chunk, parallelCount);
   }

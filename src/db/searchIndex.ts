@@ -21,6 +21,7 @@ export interface SearchEntry {
 }
 
 const MAX_QUERY_WORD_COUNT = 12;
+const MAX_COUNTED_MATCHES = 500;
 const MAX_CODE_POINT = '\u{10ffff}';
 
 function listTerms({ title, otherTexts }: SearchEntry): string[] {
@@ -45,12 +46,35 @@ function matchPrefix(term: SQLiteColumn, prefix: string): SQL | undefined {
   return and(gte(term, prefix), lt(term, prefix + MAX_CODE_POINT));
 }
 
-/** The longest word drives the index scan, and each other word is checked per candidate. */
-function matchQuery(db: Executor, query: string): SQL | undefined {
+/** Counts no further than MAX_COUNTED_MATCHES, so that a common word is as cheap as a rare one. */
+async function sortByRarity(db: Executor, scope: SearchScope, words: string[]): Promise<string[]> {
+  if (words.length < 2) return words;
+  const countedWords = [];
+  for (const word of words) {
+    const matches = db
+      .select({ term: searchTerms.term })
+      .from(searchTerms)
+      .where(and(eq(searchTerms.scope, scope), matchPrefix(searchTerms.term, word)))
+      .limit(MAX_COUNTED_MATCHES);
+    countedWords.push({ word, matchCount: await db.$count(matches.as('matches')) });
+  }
+  countedWords.sort(
+    (first, second) =>
+      first.matchCount - second.matchCount || second.word.length - first.word.length,
+  );
+  return countedWords.map(({ word }) => word);
+}
+
+/** The rarest word drives the index scan, and each other word is checked per candidate. */
+async function matchQuery(
+  db: Executor,
+  scope: SearchScope,
+  query: string,
+): Promise<SQL | undefined> {
   if (query.trim() === '') return eq(searchTerms.term, '');
-  const [longestWord = MAX_CODE_POINT, ...otherWords] = splitSearchWords(query)
-    .sort((first, second) => second.length - first.length)
-    .slice(0, MAX_QUERY_WORD_COUNT);
+  const words = splitSearchWords(query).slice(0, MAX_QUERY_WORD_COUNT);
+  // A query of only punctuation has no word, and no term starts with MAX_CODE_POINT.
+  const [rarestWord = MAX_CODE_POINT, ...otherWords] = await sortByRarity(db, scope, words);
   const otherTerms = alias(searchTerms, 'other_terms');
   const hasWord = (word: string) =>
     exists(
@@ -59,7 +83,7 @@ function matchQuery(db: Executor, query: string): SQL | undefined {
         .from(otherTerms)
         .where(and(eq(otherTerms.rowId, searchTerms.rowId), matchPrefix(otherTerms.term, word))),
     );
-  return and(matchPrefix(searchTerms.term, longestWord), ...otherWords.map(hasWord));
+  return and(matchPrefix(searchTerms.term, rarestWord), ...otherWords.map(hasWord));
 }
 
 /**
@@ -75,7 +99,7 @@ export async function searchRows<Row extends { id: string }>(
   const matches = await db
     .selectDistinct({ rowId: searchTerms.rowId })
     .from(searchTerms)
-    .where(and(eq(searchTerms.scope, scope), matchQuery(db, query)))
+    .where(and(eq(searchTerms.scope, scope), await matchQuery(db, scope, query)))
     .orderBy(searchTerms.term, searchTerms.sortKey, searchTerms.rowId)
     .limit(limit)
     .offset(offset);
