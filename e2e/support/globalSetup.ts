@@ -16,14 +16,26 @@ function buildOffice(outputDirectory: string): string {
 async function servePhonePreview(outputDirectory: string): Promise<StopProcess> {
   // Each test replaces this address with that of the temporary server.
   const env = { ...process.env, EXPO_PUBLIC_API_URL: 'http://127.0.0.1:8000' };
-  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], {
+  execFileSync('npx', ['expo', 'export', '-p', 'web', '--output-dir', outputDirectory], {
+    cwd: 'dev',
     env,
   });
   const port = await getPort({ host: '127.0.0.1' });
   process.env.PHONE_URL = `http://127.0.0.1:${port}`;
   return startHttpProcess(
     'npx',
-    ['vite', 'preview', '--outDir', outputDirectory, '--host', '127.0.0.1', '--port', `${port}`],
+    [
+      '--workspace',
+      'web',
+      'vite',
+      'preview',
+      '--outDir',
+      outputDirectory,
+      '--host',
+      '127.0.0.1',
+      '--port',
+      `${port}`,
+    ],
     process.env.PHONE_URL,
   );
 }
