@@ -10,7 +10,7 @@ export async function searchFor(page: Page, text: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
 }
 
-export async function scrollToEnd(locator: Locator): Promise<void> {
+export async function scrollToTopOf(locator: Locator): Promise<void> {
   await locator.evaluate((element) => element.scrollIntoView());
 }
 

@@ -10,6 +10,7 @@ import { useIsCompact } from './useIsCompact';
 interface Props {
   title: string;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Defaults to `badge`, or else to a chevron when the row is pressable. */
   trailing?: ReactNode;
@@ -18,7 +19,15 @@ interface Props {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, badge, onPress }: Props) {
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount,
+  leading,
+  trailing,
+  badge,
+  onPress,
+}: Props) {
   const palette = usePalette();
   const isCompact = useIsCompact();
   const chevron = onPress && <ArrowRight2Icon size={16} color={palette.secondaryText} />;
@@ -32,7 +41,7 @@ export function ListRow({ title, subtitle, leading, trailing, badge, onPress }: 
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" numberOfLines={numberOfLines}>
+          <AppText variant="caption" numberOfLines={subtitleLineCount ?? numberOfLines}>
             {subtitle}
           </AppText>
         )}

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, saveScreenshot, test } from '../../support/fixtures';
 import { getButton, setOffline, signInAndSync } from '../../support/phone';
-import { captureScreen, goBack, scrollToEnd, searchFor } from '../../support/phoneScreens';
+import { captureScreen, goBack, scrollToTopOf, searchFor } from '../../support/phoneScreens';
 import { openTab } from '../../support/reportFlow';
 
 async function openMachine(page: Page, code: string) {
@@ -22,7 +22,7 @@ test('customers, machines and articles as an admin', async ({ page, organization
   await captureScreen(page, 'customer', /VM-0142/);
   await getButton(page, 'Edit customer').click();
   await captureScreen(page, 'customer-form', 'Save customer');
-  await scrollToEnd(getButton(page, 'Delete customer'));
+  await scrollToTopOf(getButton(page, 'Delete customer'));
   await saveScreenshot(page, 'customer-form-end');
   await getButton(page, 'Delete customer').click();
   await captureScreen(page, 'customer-delete-blocked', "Can't delete this customer");
@@ -37,7 +37,7 @@ test('customers, machines and articles as an admin', async ({ page, organization
   await goBack(page);
   await searchFor(page, 'parkside');
   await getButton(page, /Parkside/).click();
-  await captureScreen(page, 'customer-name-only', 'No contact person');
+  await captureScreen(page, 'customer-name-only', /VM-0401/);
   await goBack(page);
 
   await openTab(page, 'Machines');
@@ -75,7 +75,7 @@ test('machines and articles as a technician', async ({ page, organization }) => 
   await openTab(page, 'Machines');
   await openMachine(page, 'VM-0142');
   await captureScreen(page, 'machine', 'Last service');
-  await scrollToEnd(page.getByRole('heading', { name: 'History' }));
+  await scrollToTopOf(page.getByRole('heading', { name: 'History' }));
   await saveScreenshot(page, 'machine-history');
   await goBack(page);
   await openMachine(page, 'VM-0021');

@@ -4,7 +4,7 @@ import type { components } from '../../../src/api/schema.gen';
 import { pullCatalog } from '../../support/administration';
 import { saveScreenshot, test } from '../../support/fixtures';
 import { getButton, setOffline, signInAndSync } from '../../support/phone';
-import { captureScreen, goBack, scrollToEnd } from '../../support/phoneScreens';
+import { captureScreen, goBack, scrollToTopOf } from '../../support/phoneScreens';
 import { openTab, SAMPLE_MACHINE_CODE, sealReport, startReport } from '../../support/reportFlow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -81,7 +81,8 @@ test('Home, Reports, Sync and Settings', async ({ page, devServer, organization 
   await goBack(page);
   await page.clock.setFixedTime(Date.now() + DAY_MS);
   await page.reload();
-  await scrollToEnd(page.getByRole('heading', { name: 'From earlier days' }));
+  await captureScreen(page, 'home-new-day', 'Cloud sync is paused');
+  await scrollToTopOf(page.getByRole('heading', { name: 'From earlier days' }));
   await saveScreenshot(page, 'home-earlier-days');
 
   await page.route('**/entitlement', (route) =>
@@ -109,7 +110,7 @@ test('failures', async ({ page, devServer }) => {
   await page.reload();
   await getButton(page, 'Settings').waitFor();
   // Settings formats the time of the last sync while it renders.
-  await page.evaluate('void (Date.prototype.getMonth = () => { throw new Error("Crash") })');
+  await page.evaluate('void (Date.prototype.getMinutes = () => { throw new Error("Crash") })');
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'recovery-crash', 'Something went wrong');
 

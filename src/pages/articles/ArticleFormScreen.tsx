@@ -10,7 +10,7 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { RecordFormScreen } from '../../components/form/RecordFormScreen';
 import { useLastRecord } from '../../components/form/useLastRecord';
 import { useRecordForm } from '../../components/form/useRecordForm';
-import { ArchiveIcon, BarcodeIcon, BoxIcon } from '../../components/icons';
+import { ArchiveBoxIcon, BarcodeIcon, BoxIcon } from '../../components/icons';
 import { RecordFallbackScreen } from '../../components/RecordFallbackScreen';
 import { UNIT_LABELS } from '../../components/reportLabels';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -42,7 +42,7 @@ function ArchiveButton({ article: { id, archived } }: { article: Article }) {
   return (
     <Button
       variant="secondary"
-      icon={ArchiveIcon}
+      icon={ArchiveBoxIcon}
       label={archived ? 'Unarchive article' : 'Archive article'}
       onPress={toggleArchived}
     />
@@ -89,7 +89,7 @@ function ArticleForm({ article }: { article: ArticleDetail | null }) {
       {article?.archived && (
         <Banner
           tone="warning"
-          icon={ArchiveIcon}
+          icon={ArchiveBoxIcon}
           title="This article is archived"
           message="It stays in past reports and can't be added to new ones."
         />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/EmptyState';
-import { ArchiveIcon, BoxIcon } from '../../components/icons';
+import { ArchiveBoxIcon, BoxIcon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { CatalogListScreen } from '../../components/list/CatalogListScreen';
 import { usePaging } from '../../components/list/usePaging';
@@ -29,7 +29,7 @@ function ArticleRow({ article }: { article: Article }) {
       subtitle={article.sku ? `SKU ${article.sku}` : 'No SKU'}
       leading={
         article.archived ? (
-          <IconTile icon={ArchiveIcon} tone="neutral" />
+          <IconTile icon={ArchiveBoxIcon} tone="neutral" />
         ) : (
           <IconTile icon={BoxIcon} />
         )
@@ -48,7 +48,7 @@ export function ArticlesScreen() {
   const result = useSearchArticlesQuery({ ...paging.request, archived });
   const emptyArchiveState = (
     <EmptyState
-      icon={ArchiveIcon}
+      icon={ArchiveBoxIcon}
       tone="neutral"
       title="No archived articles"
       message="An archived article stays in past reports and can't be added to new ones."

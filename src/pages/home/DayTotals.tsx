@@ -35,13 +35,11 @@ export function DayTotals({ home }: { home: Home }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 'auto',
-    minWidth: 72,
+    flex: 1,
     justifyContent: 'space-between',
     gap: 2,
-    paddingHorizontal: 14,
+    paddingLeft: 13,
+    paddingRight: 4,
     paddingVertical: 12,
     borderRadius: RADIUS.card,
   },

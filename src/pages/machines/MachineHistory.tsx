@@ -10,7 +10,7 @@ import { ArrowRight2Icon, ClockIcon, ShieldTickIcon } from '../../components/ico
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { OutOfDateBadge } from '../../components/OutOfDateBadge';
-import { joinDetails, TASK_LABELS } from '../../components/reportLabels';
+import { TASK_LABELS } from '../../components/reportLabels';
 import { RestockList } from '../../components/RestockList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SpringPressable } from '../../components/SpringPressable';
@@ -53,7 +53,7 @@ function EarlierVisitRow({ report }: { report: ReportSummary }) {
   return (
     <ListRow
       title={formatDate(report.occurredAt)}
-      subtitle={joinDetails(taskNames, report.technicianName)}
+      subtitle={taskNames}
       leading={<IconTile icon={ShieldTickIcon} tone="success" />}
       badge={report.isCorrected && <Badge tone="neutral" label="Corrected" />}
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}

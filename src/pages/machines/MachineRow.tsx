@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, type BadgeProps } from '../../components/Badge';
-import { ClockIcon, ShopIcon } from '../../components/icons';
+import { ShopIcon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../components/reportLabels';
@@ -18,7 +18,7 @@ function describeService(machine: MachineSummary, currentTime: Date): BadgeProps
   if (machine.isRemoved) return { label: 'Removed', tone: 'neutral' };
   if (!machine.lastServiceAt) return { label: 'No service', tone: 'info' };
   const label = formatServiceAge(machine.lastServiceAt, currentTime);
-  return { label, tone: label === 'Today' ? 'success' : 'neutral', icon: ClockIcon };
+  return { label, tone: label === 'Today' ? 'success' : 'neutral' };
 }
 
 export function MachineRow({ machine, currentTime, isCustomerShown = true }: Props) {
@@ -27,6 +27,7 @@ export function MachineRow({ machine, currentTime, isCustomerShown = true }: Pro
     <ListRow
       title={machine.locationLabel}
       subtitle={joinDetails(machine.qrCode, isCustomerShown && machine.customerName)}
+      subtitleLineCount={1}
       leading={<IconTile icon={ShopIcon} tone={machine.isRemoved ? 'neutral' : 'accent'} />}
       badge={<Badge {...describeService(machine, currentTime)} />}
       onPress={() => navigation.navigate('MachineDetail', { machineId: machine.id })}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { Card, RowCard } from '../../components/Card';
 import { BuildingsIcon, CloudIcon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
@@ -41,11 +40,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title={user.displayName}
           subtitle={user.email}
           leading={<Avatar name={user.displayName} size={38} />}
-          badge={<Badge tone="neutral" label={ROLE_LABELS[user.role]} />}
         />
         <ListRow
           title={user.orgName}
-          subtitle="Organization"
+          subtitle={`${ROLE_LABELS[user.role]} in this organization`}
           leading={<IconTile icon={BuildingsIcon} />}
         />
       </RowCard>
@@ -66,7 +64,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('SyncStatus')}
           />
         )}
-        {sync?.condition === 'signedOut' ? null : <SyncNowButton variant="link" />}
+        {sync?.condition !== 'signedOut' && <SyncNowButton variant="link" />}
       </RowCard>
 
       <SectionHeader title="Appearance" />
