@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Backdrop } from '../components/Backdrop';
+import { LoadingState } from '../components/EmptyState';
 import { CrashBoundary } from '../pages/recovery/CrashBoundary';
 import { DatabaseErrorScreen } from '../pages/recovery/DatabaseErrorScreen';
 import { SessionContext, useAppDispatch, useAppSelector, useSignOut } from '../redux/hooks';
@@ -31,7 +33,15 @@ export function SessionRouter() {
     [dispatch, user],
   );
 
-  if (phase === 'loading') return <Backdrop />;
+  if (phase === 'loading') {
+    return (
+      <Backdrop>
+        <View style={styles.loading}>
+          <LoadingState />
+        </View>
+      </Backdrop>
+    );
+  }
   if (phase === 'deviceDatabaseError' || phase === 'userDatabaseError') {
     return (
       <DatabaseErrorScreen
@@ -54,3 +64,5 @@ export function SessionRouter() {
     </SessionContext>
   );
 }
+
+const styles = StyleSheet.create({ loading: { flex: 1, justifyContent: 'center' } });

@@ -17,6 +17,8 @@ let reduxStore = null;
 const appStateListeners = new Set();
 
 beforeEach(() => {
+  // Sync and queries update the app by themselves, outside any act() call, and tests await the result.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

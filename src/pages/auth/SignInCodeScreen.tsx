@@ -54,10 +54,14 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
     >
       <Card style={styles.card}>
         <View style={styles.recipient}>
-          <IconTile icon={SmsIcon} size={48} />
+          <IconTile icon={SmsIcon} size={52} />
           <View style={styles.recipientText}>
-            <AppText variant="caption">Enter the code for</AppText>
-            <AppText variant="strong">{email}</AppText>
+            <AppText variant="caption" style={styles.centered}>
+              Enter the code for
+            </AppText>
+            <AppText variant="strong" style={styles.centered}>
+              {email}
+            </AppText>
           </View>
         </View>
         <Divider />
@@ -75,7 +79,8 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
 
 const styles = StyleSheet.create({
   card: { gap: 16 },
-  recipient: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  recipientText: { flex: 1 },
+  recipient: { alignItems: 'center', gap: 10, paddingTop: 4 },
+  recipientText: { alignSelf: 'stretch' },
+  centered: { textAlign: 'center' },
   help: { paddingHorizontal: 16, textAlign: 'center' },
 });

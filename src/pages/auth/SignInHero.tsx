@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { FIXED_COLORS, LIGHT_PALETTE, RADIUS } from '../../theme';
 
 const CANDY_COLORS = ['#F7C75A', '#FF9AA8', '#5FD6A4', '#8CBDF7', '#FF9A5C'];
+const HALO_RADII = [112, 156, 200];
 const SHELF_TOPS = [24, 60, 96];
 const SLOT_LEFTS = [20, 42, 64];
 const REPORT_LINES = [
@@ -102,8 +103,10 @@ export function SignInHero() {
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Svg viewBox="0 0 320 220" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Circle cx={160} cy={110} r={104} fill={FIXED_COLORS.onDark} opacity={0.08} />
+      <Svg viewBox="16 0 288 220" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {HALO_RADII.map((radius) => (
+          <Circle key={radius} cx={160} cy={110} r={radius} fill={card} opacity={0.06} />
+        ))}
         <VendingMachine />
         <SealedReport />
       </Svg>

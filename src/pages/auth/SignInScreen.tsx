@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { object, string } from 'yup';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { playErrorHaptic } from '../../components/feedback';
-import { MobileIcon, SmsIcon } from '../../components/icons';
+import { ShieldTickIcon, SmsIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
@@ -67,9 +67,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       footer={<Button label="Send code" isBusy={form.isSubmitting} onPress={submitForm} />}
     >
       {expiredUser ? (
-        <Banner
-          tone="info"
-          icon={MobileIcon}
+        <EmptyState
+          tone="success"
+          icon={ShieldTickIcon}
           title="Your work is safe on this phone"
           message="Your session has ended. Sign in to sync again."
         />
@@ -77,7 +77,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <>
           <SignInHero />
           <View style={styles.introduction}>
-            <AppText variant="title">Every visit, signed and sealed</AppText>
+            <AppText variant="title">{'Every visit,\nsigned and sealed'}</AppText>
             <AppText tone="neutral">Sign in once, then work with or without signal.</AppText>
           </View>
         </>

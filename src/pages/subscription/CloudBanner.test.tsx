@@ -37,6 +37,16 @@ async function renderPausedWithBacklog() {
   return app;
 }
 
+async function reconnect(app) {
+  await app.setOffline(true);
+  await app.setOffline(false);
+}
+
+/** React's scheduler stalls for the later tests if one of its own callbacks is left on a fake timer. */
+function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'] });
+}
+
 afterEach(() => jest.useRealTimers());
 
 describe('expired', () => {
@@ -95,7 +105,7 @@ describe.each(['/sync/push', '/media', '/sync/pull'])('a 402 on %s', (pathPrefix
   });
 
   it('sends no sync request in the next hour', async () => {
-    jest.useFakeTimers();
+    installFakeTimers();
     const { server } = await renderRefused();
     server.requests.length = 0;
 
@@ -106,7 +116,7 @@ describe.each(['/sync/push', '/media', '/sync/pull'])('a 402 on %s', (pathPrefix
 });
 
 it('does not loop when the server refuses sync while it reports an active entitlement', async () => {
-  jest.useFakeTimers();
+  installFakeTimers();
   const app = await renderSynced();
   app.server.requests.length = 0;
   app.server.intercept = ({ path }) =>
@@ -123,10 +133,10 @@ describe('after a renewal', () => {
     ['a live event', ({ server }) => act(async () => server.sendLiveEvent('entitlementChanged'))],
     ['a new live connection', ({ server }) => act(async () => server.sendLiveEvent('ready'))],
     ['a return to the foreground', (app) => app.returnToForeground()],
-    ['a reconnection', (app) => app.setOffline(true).then(() => app.setOffline(false))],
+    ['a reconnection', reconnect],
     ['5 minutes', () => act(() => jest.advanceTimersByTimeAsync(5 * 60 * 1000))],
   ])('the backlog drains after %s', async (_name, triggerCheck) => {
-    jest.useFakeTimers();
+    installFakeTimers();
     const app = await renderPausedWithBacklog();
     app.server.setExpiry(getTimeInDays(30));
 
