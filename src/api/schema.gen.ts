@@ -1617,11 +1617,6 @@ export interface components {
              * Format: date-time
              */
             at: string;
-            /**
-             * Receivedat
-             * Format: date-time
-             */
-            receivedAt: string;
             /** Isdevicereported */
             isDeviceReported: boolean;
         };

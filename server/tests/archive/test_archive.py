@@ -46,6 +46,15 @@ def read_volumes(files):
     return [read_zip(data) for name, data in files.items() if name.startswith("media/")]
 
 
+@pytest.fixture
+def invoice_batch(admin, technician, machine):
+    technician.store_report(machine)
+    period = {"from": "2027-01-01", "to": "2027-01-09"}
+    response = admin.office.post("/api/office/invoicing/batches", json=period)
+    assert response.status_code == 201, response.text
+    return response.json()
+
+
 def test_archive_holds_catalog_rows(admin, machine):
     [row] = read_rows(download_archive(admin), "machines")
 
@@ -65,6 +74,21 @@ def test_archive_holds_restock_lines_as_csv(admin, technician, machine, article)
     technician.store_report(machine, restockLines=[make_line(article, batch="L2291")])
 
     assert b"Mint drops,00417,12,piece,L2291" in download_archive(admin)["restock-lines.csv"]
+
+
+def test_archive_holds_invoice_files_unchanged(admin, invoice_batch):
+    url = f"/api/office/invoicing/batches/{invoice_batch['id']}/files/batch.xlsx"
+
+    files = download_archive(admin)
+
+    assert files["invoices/batch-1/batch.xlsx"] == admin.office.get(url).content
+
+
+def test_archive_holds_no_invoice_of_other_organization(other_tenant, invoice_batch):
+    files = download_archive(other_tenant.admin)
+
+    assert read_rows(files, "invoice_entries") == []
+    assert [name for name in files if name.startswith("invoices/")] == []
 
 
 def test_archive_holds_media_files(admin, tenant, media_store):

@@ -1,5 +1,7 @@
 """Vector graphics: the logo, the check mark and QR codes."""
 
+from itertools import groupby
+
 import qrcode
 from reportlab.graphics.shapes import Circle, Drawing, Path, PolyLine, Rect
 from reportlab.lib.colors import Color, black, white
@@ -37,13 +39,16 @@ def create_qr_code(payload: str, size: float) -> Drawing:
     # One path for all modules: separate rectangles get antialiased seams between them.
     modules = Path(fillColor=black, strokeColor=None)
     for y, row in enumerate(reversed(matrix)):
-        for x, is_dark in enumerate(row):
+        left = 0
+        for is_dark, run in groupby(row):
+            right = left + len(list(run))
             if is_dark:
-                modules.moveTo(x, y)
-                modules.lineTo(x + 1, y)
-                modules.lineTo(x + 1, y + 1)
-                modules.lineTo(x, y + 1)
+                modules.moveTo(left, y)
+                modules.lineTo(right, y)
+                modules.lineTo(right, y + 1)
+                modules.lineTo(left, y + 1)
                 modules.closePath()
+            left = right
     drawing = _create_drawing(size, len(matrix))
     drawing.add(modules)
     return drawing

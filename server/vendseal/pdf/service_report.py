@@ -28,8 +28,8 @@ SECTION_FACTORIES = (
     sections.create_tasks,
     sections.create_restock,
     sections.create_notes,
-    sections.create_photos,
     sections.create_signatures,
+    sections.create_photos,
 )
 
 

@@ -36,5 +36,4 @@ class LoginItem(WireModel):
     kind: SessionKind
     outcome: LoginOutcome
     at: Timestamp
-    received_at: Timestamp
     is_device_reported: bool

@@ -10,12 +10,14 @@ const ALL_ID = 'all';
 interface EntityFilterProps {
   entity: Entity;
   label: string;
+  allLabel?: string;
   value: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
 /** A toolbar filter for one customer, machine, technician or article. */
-export function EntityFilter({ entity, label, value, onChange }: EntityFilterProps) {
+export function EntityFilter(props: EntityFilterProps) {
+  const { entity, label, allLabel = `All ${entity}`, value, onChange } = props;
   const { combobox, search } = useSearchCombobox();
   const { options, selectedOption, emptyMessage } = useEntityOptions(
     entity,
@@ -46,7 +48,7 @@ export function EntityFilter({ entity, label, value, onChange }: EntityFilterPro
         </FilterButton>
       </Combobox.Target>
       <OptionDropdown
-        options={search.value ? options : [{ id: ALL_ID, label: `All ${entity}` }, ...options]}
+        options={search.value ? options : [{ id: ALL_ID, label: allLabel }, ...options]}
         selectedId={value ?? ALL_ID}
         emptyMessage={emptyMessage}
         search={search}

@@ -1,4 +1,3 @@
-import { Text } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { ShieldSearch } from 'iconsax-reactjs';
 
@@ -7,6 +6,7 @@ import { ChoiceFilter } from '../../components/ChoiceFilter';
 import { type Column, DataTable } from '../../components/DataTable';
 import { NameCell } from '../../components/NameCell';
 import { SearchInput } from '../../components/SearchInput';
+import { TextCell } from '../../components/TextCell';
 import { useDateFormat } from '../../format/useDateFormat';
 import { useDialogParam } from '../../hooks/useDialogParam';
 import { useUrlParams } from '../../hooks/useUrlParams';
@@ -31,6 +31,7 @@ export function EntriesTable() {
   const columns: Column<Schemas['AuditItem']>[] = [
     {
       header: 'Event',
+      width: '44%',
       render: (entry) => (
         <NameCell
           icon={getEntityIcon(entry.entity)}
@@ -41,13 +42,9 @@ export function EntriesTable() {
     },
     {
       header: 'By',
-      render: (entry) => (
-        <Text inherit lineClamp={2}>
-          {describeActor(entry)}
-        </Text>
-      ),
+      render: (entry) => <TextCell text={describeActor(entry)} />,
     },
-    { header: 'Recorded', width: 170, render: (entry) => formatShortDateTime(entry.recordedAt) },
+    { header: 'Recorded', width: 150, render: (entry) => formatShortDateTime(entry.recordedAt) },
     { header: 'Entry', align: 'right', width: 70, render: (entry) => entry.sequence },
   ];
 

@@ -71,6 +71,7 @@ export function VerificationCard() {
         </Box>
         <Button
           variant={isIdle ? 'filled' : 'default'}
+          flex="none"
           loading={isPending}
           onClick={() => verification.mutate()}
         >

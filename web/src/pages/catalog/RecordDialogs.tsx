@@ -1,6 +1,9 @@
-import { Modal } from '@mantine/core';
+import { Button, Modal } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
+import { SearchStatus } from 'iconsax-reactjs';
 
+import { hasStatus } from '../../api/errors';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { useDialogParam } from '../../hooks/useDialogParam';
@@ -31,13 +34,22 @@ export function RecordDialogs<Row extends VersionedRow, Values extends FormValue
 
   function renderContent() {
     if (!rowId) return addDialog.value && <RecordForm editor={editor} onClose={close} />;
-    if (query.data)
+    if (query.data) {
       return <RecordForm key={rowId} editor={editor} row={query.data} onClose={close} />;
-    return query.error ? (
-      <ErrorState error={query.error} onRetry={query.refetch} />
-    ) : (
-      <LoadingState />
-    );
+    }
+    if (hasStatus(query.error, 404, 422)) {
+      return (
+        <EmptyState
+          icon={SearchStatus}
+          tone="neutral"
+          title={`This ${editor.noun} no longer exists`}
+          description="Someone may have removed it, or the link is wrong."
+          action={<Button onClick={close}>Back to the list</Button>}
+        />
+      );
+    }
+    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <LoadingState />;
   }
 
   return (

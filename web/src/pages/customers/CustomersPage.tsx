@@ -7,6 +7,7 @@ import { AddButton } from '../../components/AddButton';
 import type { Column } from '../../components/DataTable';
 import { PageHeader } from '../../components/PageHeader';
 import { SearchInput } from '../../components/SearchInput';
+import { TextCell } from '../../components/TextCell';
 import { formatCount, formatNumber } from '../../format/numbers';
 import { useUrlParams } from '../../hooks/useUrlParams';
 import { CatalogTable } from '../catalog/CatalogTable';
@@ -18,6 +19,7 @@ import { CustomerMenu } from './CustomerMenu';
 const COLUMNS: Column<Schemas['CustomerItem']>[] = [
   {
     header: 'Customer',
+    width: '38%',
     render: ({ name, contactName }) => (
       <NameCell icon={Buildings} title={name} detail={contactName} />
     ),
@@ -27,10 +29,10 @@ const COLUMNS: Column<Schemas['CustomerItem']>[] = [
     isSecondary: true,
     render: ({ email, phone }) => (
       <>
-        <Text inherit truncate>
+        <Text size="sm" lh={1.3} truncate>
           {email ?? phone ?? '–'}
         </Text>
-        <Text c="dimmed" fz={13} truncate>
+        <Text c="dimmed" fz={13} lh={1.3} truncate>
           {email && phone}
         </Text>
       </>
@@ -38,17 +40,14 @@ const COLUMNS: Column<Schemas['CustomerItem']>[] = [
   },
   {
     header: 'Billing reference',
-    render: ({ billingRef }) => (
-      <Text inherit lineClamp={2}>
-        {billingRef ?? '–'}
-      </Text>
-    ),
+    width: '22%',
+    render: ({ billingRef }) => <TextCell text={billingRef} />,
   },
   { header: 'Machines', align: 'right', render: (customer) => formatNumber(customer.machineCount) },
   {
     header: 'Actions',
     align: 'right',
-    width: 100,
+    width: 70,
     render: (customer) => <CustomerMenu customer={customer} />,
   },
 ];

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { Printer, Shop } from 'iconsax-reactjs';
 
@@ -11,6 +11,7 @@ import { NameCell } from '../../components/NameCell';
 import { PageHeader } from '../../components/PageHeader';
 import { SearchInput } from '../../components/SearchInput';
 import { StatusBadge } from '../../components/StatusBadge';
+import { TextCell } from '../../components/TextCell';
 import { formatDate } from '../../format/dates';
 import { formatCount } from '../../format/numbers';
 import { useDateFormat } from '../../format/useDateFormat';
@@ -33,6 +34,7 @@ function LastService({ machine }: { machine: Machine }) {
 const COLUMNS: Column<Machine>[] = [
   {
     header: 'Machine',
+    width: '38%',
     render: ({ locationLabel, qrCode, isRemoved }) => (
       <NameCell
         icon={Shop}
@@ -44,11 +46,7 @@ const COLUMNS: Column<Machine>[] = [
   },
   {
     header: 'Customer',
-    render: ({ customerName }) => (
-      <Text inherit lineClamp={2}>
-        {customerName}
-      </Text>
-    ),
+    render: ({ customerName }) => <TextCell text={customerName} />,
   },
   {
     header: 'Installed',

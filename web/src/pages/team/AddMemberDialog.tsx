@@ -18,7 +18,13 @@ export function AddMemberDialog() {
   const { value, close } = useDialogParam('new');
 
   return (
-    <Modal opened={value !== undefined} title="Add user" size={500} onClose={close}>
+    <Modal
+      opened={value !== undefined}
+      title="Add user"
+      size={500}
+      transitionProps={{ exitDuration: 0 }}
+      onClose={close}
+    >
       <MemberForm onClose={close} />
     </Modal>
   );
@@ -33,8 +39,8 @@ function MemberForm({ onClose }: { onClose: () => void }) {
     },
   });
   const addition = api.useMutation('post', '/api/office/team/members', {
-    onSuccess: ({ email }) => {
-      showSuccess(`They can now sign in with ${email}.`);
+    onSuccess: ({ displayName, email }) => {
+      showSuccess(`${displayName} can now sign in with ${email}.`);
       form.resetDirty();
       onClose();
     },

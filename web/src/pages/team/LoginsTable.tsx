@@ -45,15 +45,15 @@ export function LoginsTable() {
     },
     {
       header: 'Time',
-      width: '24%',
-      render: ({ at, receivedAt, isDeviceReported }) => (
+      width: '26%',
+      render: ({ at, isDeviceReported }) => (
         <TwoLineCell
           title={formatShortDateTime(at)}
-          detail={isDeviceReported && `Reported by the phone on ${formatShortDateTime(receivedAt)}`}
+          detail={isDeviceReported && 'Reported by the phone'}
         />
       ),
     },
-    { header: 'Device', width: '18%', render: describeDevice },
+    { header: 'Device', width: 130, render: describeDevice },
     {
       header: 'Result',
       width: 120,
@@ -78,6 +78,7 @@ export function LoginsTable() {
           <EntityFilter
             entity="technicians"
             label="User"
+            allLabel="All users"
             value={filter.userId}
             onChange={(userId) => updateParams({ userId })}
           />

@@ -60,7 +60,7 @@ function AccessDialog({ member, change, onClose }: AccessDialogProps) {
   const { formatDateTime } = useDateFormat();
   const update = api.useMutation('patch', '/api/office/team/members/{user_id}', {
     onSuccess: () => {
-      showSuccess(change.successMessage);
+      showSuccess(`${member.displayName} ${change.outcome}`);
       onClose();
     },
   });

@@ -6,9 +6,9 @@ export interface AccessChange {
   label: string;
   icon: Icon;
   body: Schemas['AccessChange'];
-  /** Follows the member's name. */
+  /** `consequence` and `outcome` follow the member's name in a sentence. */
   consequence: string;
-  successMessage: string;
+  outcome: string;
   /** Present when the change takes access away. */
   unsyncedWorkWarning?: string;
 }
@@ -18,7 +18,7 @@ const PROMOTION: AccessChange = {
   icon: ShieldTick,
   body: { role: 'admin' },
   consequence: 'gets full use of the office, including invoicing, the team and all data.',
-  successMessage: 'They are now an admin.',
+  outcome: 'is now an admin.',
 };
 
 const DEMOTION: AccessChange = {
@@ -26,7 +26,7 @@ const DEMOTION: AccessChange = {
   icon: ShieldCross,
   body: { role: 'technician' },
   consequence: 'loses the office and can no longer edit customers, machines or articles.',
-  successMessage: 'They are now a technician.',
+  outcome: 'is now a technician.',
   unsyncedWorkWarning:
     'Unsynced customers, machines and articles, and the reports that need them, stay on their phone until they are an admin again.',
 };
@@ -37,7 +37,7 @@ const DEACTIVATION: AccessChange = {
   body: { isActive: false },
   consequence:
     'is signed out everywhere, and the links they shared are revoked. Their reports stay.',
-  successMessage: 'They are deactivated.',
+  outcome: 'is deactivated.',
   unsyncedWorkWarning: 'Unsynced work stays on their phone until you reactivate them.',
 };
 
@@ -46,7 +46,7 @@ const REACTIVATION: AccessChange = {
   icon: UserTick,
   body: { isActive: true },
   consequence: 'can sign in again, and the work waiting on their phone then syncs.',
-  successMessage: 'They can sign in again.',
+  outcome: 'can sign in again.',
 };
 
 export function getAccessChanges(member: Schemas['TeamMember']): AccessChange[] {
