@@ -1,9 +1,15 @@
 import { execFileSync } from 'node:child_process';
+import { Agent } from 'node:http';
+
+import axios from 'axios';
 
 import { type Account, createDevServerClient, type DevServerClient } from '../dev/devServerClient';
 import { startTemporaryServer } from '../scripts/temporaryServer';
 import { createApiClient } from '../src/api/client';
 import { createTaskQueue } from '../src/db/taskQueue';
+
+// A kept-alive connection can close just as it is reused, which would fail a call outside the faults.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 /** Holds a quarter of the transactions that write an audit entry for 50 ms at their commit. */
 const SLOW_COMMIT_TRIGGER = `

@@ -1,4 +1,4 @@
-import { isApiError } from '../api/apiError';
+import { ApiError, isApiError } from '../api/apiError';
 import { type Scheduler, SYSTEM_SCHEDULER } from '../api/backoff';
 import { defineKey, readValue, writeValue } from '../db/keyValues';
 import { pruneFiles } from '../db/mediaFiles';
@@ -56,6 +56,7 @@ export function createSyncEngine({
       onError(error) {
         const reason = PAUSE_REASONS.find((kind) => isApiError(error, kind));
         if (reason) pause(reason);
+        if (!(error instanceof ApiError)) console.warn('Sync failed on the phone', error);
       },
       onStateChange: publishStatus,
       scheduler,
@@ -100,7 +101,7 @@ export function createSyncEngine({
   /** A failure only delays the pruning until the next day. */
   async function pruneDaily(): Promise<void> {
     cancelPruneTimer = scheduler.startTimer(() => void pruneDaily(), PRUNE_INTERVAL_MS);
-    await pruneFiles(storage).catch(() => undefined);
+    await pruneFiles(storage).catch(console.warn);
   }
 
   function enableLoops(): void {

@@ -43,6 +43,7 @@ it('resumes an interrupted pull after the last stored page', async () => {
 });
 
 it('does not advance the cursor past a page that could not be stored', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { api, engine, startEngine } = await createHarness();
   api.pullChanges.mockResolvedValueOnce(createPage({ customers: [createCustomerRow('a', null)] }));
   await startEngine();

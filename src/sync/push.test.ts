@@ -72,6 +72,7 @@ it('leaves rows pending when the server is unreachable', async () => {
 });
 
 it('leaves a row pending when the response omits its result', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { storage, api, startEngine } = await createHarness();
   await addCustomer(storage);
   api.pushRows.mockResolvedValue({ results: [] });
