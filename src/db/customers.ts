@@ -70,11 +70,11 @@ async function findDeletionProblem(db: Executor, customerId: string): Promise<st
     .where(isMachineOf(customerId))
     .orderBy(machines.qrCode);
   if (rows.length === 0) return null;
-  const names = rows
+  const lines = rows
     .slice(0, NAMED_MACHINE_COUNT)
-    .map((machine) => `${machine.qrCode} (${machine.locationLabel})`);
-  const remainder = rows.length > names.length ? ` and ${rows.length - names.length} more` : '';
-  return `Move this customer's machines to another customer first: ${names.join(', ')}${remainder}.`;
+    .map((machine) => `• ${machine.qrCode} (${machine.locationLabel})`);
+  if (rows.length > lines.length) lines.push(`and ${rows.length - lines.length} more`);
+  return `Move this customer's machines to another customer first:\n\n${lines.join('\n')}`;
 }
 
 /** Why the customer cannot be deleted, in the user's words, or null. */
