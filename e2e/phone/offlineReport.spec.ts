@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import canonicalize from 'canonicalize';
-
 import type { StoredReport } from '../../src/db/reports';
 import { listFileKeys } from '../../src/domain/report';
 import { expect, test } from '../support/fixtures';
@@ -36,6 +34,8 @@ test('acceptance check 8: a report sealed offline reaches the server with its 7 
   const reports = await pullSealedReports();
   expect(reports).toHaveLength(1);
   const [{ content, contentHash }] = reports as [StoredReport];
+  // The package has no CommonJS entry.
+  const { default: canonicalize } = await import('canonicalize');
   expect(hashSha256(String(canonicalize(content)))).toBe(contentHash);
   const keys = new Set(listFileKeys(content));
   expect(keys.size).toBe(7);

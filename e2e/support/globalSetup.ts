@@ -22,20 +22,11 @@ async function servePhonePreview(outputDirectory: string): Promise<StopProcess> 
   });
   const port = await getPort({ host: '127.0.0.1' });
   process.env.PHONE_URL = `http://127.0.0.1:${port}`;
+  // Vite is installed in the office's workspace, whose configuration has another base path.
+  const command = `--workspace web vite preview --base / --host 127.0.0.1 --port ${port}`;
   return startHttpProcess(
     'npx',
-    [
-      '--workspace',
-      'web',
-      'vite',
-      'preview',
-      '--outDir',
-      outputDirectory,
-      '--host',
-      '127.0.0.1',
-      '--port',
-      `${port}`,
-    ],
+    [...command.split(' '), '--outDir', outputDirectory],
     process.env.PHONE_URL,
   );
 }

@@ -12,11 +12,11 @@ export function RestockList({ lines }: { lines: RestockLine[] }) {
         const details = joinDetails(formatBatch(line), formatExpiry(line));
         return (
           <View key={line.id} accessible style={styles.line}>
-            <View style={styles.article}>
-              <AppText>{line.articleName}</AppText>
-              {details !== '' && <AppText variant="caption">{details}</AppText>}
+            <View style={styles.summary}>
+              <AppText style={styles.article}>{line.articleName}</AppText>
+              <AppText variant="strong">{formatQuantity(line)}</AppText>
             </View>
-            <AppText variant="strong">{formatQuantity(line)}</AppText>
+            {details !== '' && <AppText variant="caption">{details}</AppText>}
           </View>
         );
       })}
@@ -25,6 +25,7 @@ export function RestockList({ lines }: { lines: RestockLine[] }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 12, paddingHorizontal: 2, paddingVertical: 12 },
+  line: { paddingHorizontal: 2, paddingVertical: 12 },
+  summary: { flexDirection: 'row', gap: 12 },
   article: { flex: 1 },
 });

@@ -24,7 +24,7 @@ export function LookupFailureBanner({ failure, onRegister }: Props) {
         title={isInvalid ? INVALID_MACHINE_CODE_MESSAGE : "Couldn't look up this code"}
         message={
           isInvalid
-            ? 'Codes have up to 64 letters, digits, - and _.'
+            ? 'Codes have up to 64 letters, digits, hyphens or underscores.'
             : 'Type the code to try again.'
         }
       />

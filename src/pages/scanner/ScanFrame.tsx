@@ -10,7 +10,7 @@ const CORNERS_PATH =
   'M99 76V87A12 12 0 0 1 87 99H76 M24 99H13A12 12 0 0 1 1 87V76';
 
 /** Dims the camera view around a window that stays in place when the panel or the keyboard opens. */
-export function ScanFrame() {
+export function ScanFrame({ hasHint }: { hasHint: boolean }) {
   return (
     <View style={styles.area}>
       <View style={styles.window}>
@@ -24,14 +24,16 @@ export function ScanFrame() {
           />
         </Svg>
       </View>
-      <AppText
-        variant="strong"
-        color={FIXED_COLORS.onDark}
-        maxFontSizeMultiplier={1.3}
-        style={styles.hint}
-      >
-        Point at the QR code on the machine
-      </AppText>
+      {hasHint && (
+        <AppText
+          variant="strong"
+          color={FIXED_COLORS.onDark}
+          maxFontSizeMultiplier={1.3}
+          style={styles.hint}
+        >
+          Point at the QR code on the machine
+        </AppText>
+      )}
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
           onError={cameraAccess.reportFailure}
         />
       )}
-      <ScanFrame />
+      <ScanFrame hasHint={!lookup.failure && typedCode === ''} />
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <OverlayHeader
           title="Scan a machine"

@@ -52,6 +52,6 @@ export function QuantityStepper({ articleName, value, hasError, onChange }: Prop
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', width: 141, borderWidth: 1.5, borderRadius: RADIUS.control },
+  stepper: { flexDirection: 'row', borderWidth: 1.5, borderRadius: RADIUS.control },
   input: { paddingVertical: 0, fontFamily: FONT.bold, textAlign: 'center' },
 });

@@ -47,12 +47,14 @@ export function RestockLineRow({ line }: { line: RestockLine }) {
           </AppText>
           {!!line.expiry && <AppText variant="caption">{formatExpiry(line)}</AppText>}
         </SpringPressable>
-        <QuantityStepper
-          articleName={line.articleName}
-          value={value.quantity}
-          hasError={error?.field === 'quantity'}
-          onChange={(quantity) => changeValue({ ...value, quantity })}
-        />
+        <View style={!isCompact && styles.wideStepper}>
+          <QuantityStepper
+            articleName={line.articleName}
+            value={value.quantity}
+            hasError={error?.field === 'quantity'}
+            onChange={(quantity) => changeValue({ ...value, quantity })}
+          />
+        </View>
       </View>
       {error && !batchError && (
         <AppText variant="caption" tone="danger" role="alert">
@@ -94,4 +96,5 @@ const styles = StyleSheet.create({
   wideSummary: { flexDirection: 'row', alignItems: 'center' },
   article: { justifyContent: 'center', minHeight: HEIGHT.touchTarget },
   wideArticle: { flex: 1 },
+  wideStepper: { width: 141 },
 });
