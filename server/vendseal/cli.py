@@ -133,7 +133,7 @@ def reset_sync_epoch() -> None:
         for org_id in org_ids:
             with lock_organization(session, services, org_id, actor_id=None) as writer:
                 organizations.reset_sync_epoch(writer)
-    print(f"The sync epoch is reset for {len(org_ids)} organizations.")
+    print(f"The sync epoch is reset. Organizations: {len(org_ids)}.")
 
 
 @cli.command()
