@@ -38,6 +38,7 @@ test('the restock chart shows one unit at a time', async ({ page }) => {
 test('the customer filter carries over to the table and its export', async ({ page }) => {
   await page.getByRole('button', { name: /^Customer:/ }).click();
   await page.getByRole('option', { name: 'Lakeview Cinema' }).click();
+  await page.getByRole('button', { name: 'Customer: Lakeview Cinema' }).waitFor();
   await page.getByRole('link', { name: 'Longest without service: table and export' }).click();
   await page.getByRole('button', { name: 'Export' }).click();
 

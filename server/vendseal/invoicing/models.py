@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vendseal.database import Base
@@ -35,6 +35,13 @@ class InvoiceEntry(Base):
     """The charge or the reversal of one report. It is immutable; voiding its batch disables it."""
 
     __tablename__ = "invoice_entries"
+    __table_args__ = (
+        Index(
+            "ix_invoice_entries_reversals",
+            "report_id",
+            postgresql_where=text("reversed_batch_id IS NOT NULL"),
+        ),
+    )
 
     batch_id: Mapped[UUID] = mapped_column(ForeignKey("invoice_batches.id"), primary_key=True)
     report_id: Mapped[UUID] = mapped_column(ForeignKey("reports.id"), primary_key=True, index=True)

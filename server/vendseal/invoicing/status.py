@@ -27,7 +27,8 @@ def select_active_entries(org_id: UUID) -> Select[UUID, UUID, int, UUID | None]:
 def select_standing_charges(org_id: UUID) -> Subquery:
     """Select the charges that are neither voided nor reversed. A report has at most one."""
     charge = select_active_entries(org_id).subquery()
-    reversal = select_active_entries(org_id).subquery()
+    is_reversal = InvoiceEntry.reversed_batch_id.is_not(None)
+    reversal = select_active_entries(org_id).where(is_reversal).subquery()
     is_reversed = exists().where(
         reversal.c.report_id == charge.c.report_id,
         reversal.c.reversed_batch_id == charge.c.batch_id,

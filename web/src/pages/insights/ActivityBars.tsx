@@ -30,7 +30,7 @@ export const ACTIVITY_COLUMNS: Column<Activity>[] = [
   ...TASK_COLORS.map(([type], index): Column<Activity> => ({
     header: TASK_LABELS[type],
     align: 'right',
-    isSecondary: index > 3,
+    isSecondary: index > 2,
     render: (row) => (getTaskCount(row, type) ? formatNumber(getTaskCount(row, type)) : '–'),
   })),
 ];

@@ -3,6 +3,7 @@ import { Box } from 'iconsax-reactjs';
 import { useState } from 'react';
 
 import { api } from '../../api/client';
+import { TextCell } from '../../components/TextCell';
 import { TwoLineCell } from '../../components/TwoLineCell';
 import { formatQuantity } from '../../format/labels';
 import { BarList } from './BarList';
@@ -67,7 +68,10 @@ export function RestockTable() {
       query={query}
       columns={[
         { header: 'Article', render: ({ name, sku }) => <TwoLineCell title={name} detail={sku} /> },
-        { header: 'Customer', render: ({ customerName }) => customerName },
+        {
+          header: 'Customer',
+          render: ({ customerName }) => <TextCell text={customerName} />,
+        },
         {
           header: 'Quantity',
           align: 'right',

@@ -57,9 +57,10 @@ export function UnservicedTable() {
       columns={[
         {
           header: 'Machine',
-          render: ({ locationLabel, code }) => <TwoLineCell title={locationLabel} detail={code} />,
+          render: ({ locationLabel, code, customerName }) => (
+            <TwoLineCell title={locationLabel} detail={`${code} · ${customerName}`} />
+          ),
         },
-        { header: 'Customer', render: ({ customerName }) => customerName },
         {
           header: 'Last service',
           width: 140,
@@ -73,6 +74,7 @@ export function UnservicedTable() {
         {
           header: 'Without service',
           align: 'right',
+          width: 160,
           render: ({ dayCount }) => <b>{formatCount(dayCount, 'day')}</b>,
         },
       ]}

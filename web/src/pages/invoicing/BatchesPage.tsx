@@ -7,6 +7,7 @@ import { api, type Schemas } from '../../api/client';
 import { Card } from '../../components/Card';
 import { type Column, DataTable } from '../../components/DataTable';
 import { PageHeader } from '../../components/PageHeader';
+import { TextCell } from '../../components/TextCell';
 import { TwoLineCell } from '../../components/TwoLineCell';
 import { formatNumber } from '../../format/numbers';
 import { formatPeriod } from '../../format/periods';
@@ -31,7 +32,10 @@ export function BatchesPage() {
         <TwoLineCell title={`Batch ${batch.number}`} detail={formatPeriod(batch)} />
       ),
     },
-    { header: 'Customer', render: (batch) => batch.customerName ?? 'All customers' },
+    {
+      header: 'Customer',
+      render: (batch) => <TextCell text={batch.customerName ?? 'All customers'} />,
+    },
     {
       header: 'Created',
       isSecondary: true,
@@ -65,7 +69,7 @@ export function BatchesPage() {
               'Every batch stays here, with files that you can download again unchanged.',
             action: (
               <Button component={Link} to="/invoicing">
-                See what is to invoice
+                Start invoicing
               </Button>
             ),
           }}

@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { ReceiptText, TickCircle } from 'iconsax-reactjs';
+import { Clock, ReceiptText, TickCircle } from 'iconsax-reactjs';
 import { Link } from 'react-router';
 
 import { api, type Schemas } from '../../api/client';
@@ -46,7 +46,7 @@ export function InvoicingPage() {
               component={Link}
               to="/invoicing/batches"
               variant="default"
-              leftSection={<ReceiptText size={18} aria-hidden />}
+              leftSection={<Clock size={18} aria-hidden />}
             >
               Batches
             </Button>
