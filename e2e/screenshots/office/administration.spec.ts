@@ -41,6 +41,8 @@ test('customers, machines and articles', async ({ page, devServer, organization 
   await clickButton(page, 'Cancel');
   await capture(page, 'customers-discard', 'Discard your changes?');
   await clickButton(page, 'Discard');
+  // The closing dialog returns the focus to its row, which would interrupt typing.
+  await page.locator('tbody a:focus').waitFor();
   await page.getByRole('searchbox').fill('zzz');
   await capture(page, 'customers-no-match', 'Nothing matches');
 

@@ -31,7 +31,7 @@ export function EntriesTable() {
   const columns: Column<Schemas['AuditItem']>[] = [
     {
       header: 'Event',
-      width: '44%',
+      width: '40%',
       render: (entry) => (
         <NameCell
           icon={getEntityIcon(entry.entity)}
