@@ -2,7 +2,7 @@ import { createDeviceServices } from '.';
 import { createOperatorSubscriptionService } from './operatorSubscription';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { createNetworkService } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 beforeEach(() => jest.clearAllMocks());

@@ -1,6 +1,6 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
-import { countUnsynced } from '../db/syncQueue';
+import { countUnsynced, type UnsyncedCounts } from '../db/syncQueue';
 import type { UserStorage } from '../db/userStorage';
 import { getSession, type Runtime } from './runtime';
 
@@ -27,7 +27,7 @@ export const databaseApi = createApi({
   reducerPath: 'database',
   baseQuery: fakeBaseQuery<string>(),
   tagTypes: [DATABASE_TAG],
-  endpoints: (build) => ({ countUnsynced: build.query(defineRead(countUnsynced)) }),
+  endpoints: (build) => ({ countUnsynced: build.query(defineRead<UnsyncedCounts>(countUnsynced)) }),
 });
 
 export const { useCountUnsyncedQuery } = databaseApi;

@@ -26,8 +26,6 @@ test('owner', async ({ page, devServer, organization }) => {
   await capture(page, 'home-expiring', 'Subscription ends in 3 days');
   await getButton(page, /Subscription ends/).click();
   await capture(page, 'expiring', '3 days left');
-  await getButton(page, 'Privacy policy').scrollIntoViewIfNeeded();
-  await capture(page, 'details', 'Always free');
   await goBack(page);
 
   await devServer.setSubscription(organization.orgId, null);
@@ -52,6 +50,8 @@ test('owner', async ({ page, devServer, organization }) => {
   await setOffline(page, false);
   await purchaseWithOutcome(page, 'pending');
   await capture(page, 'pending', 'Awaiting approval');
+  await getButton(page, 'Privacy policy').scrollIntoViewIfNeeded();
+  await capture(page, 'details', 'Always free');
   await getButton(page, 'Continue without cloud').click();
   await capture(page, 'home-pending', /Your purchase is waiting for approval\./);
 
@@ -100,5 +100,5 @@ test('unreachable server', async ({ page, organization }) => {
   await capture(page, 'home-unreachable', /as soon as the server can be reached/);
   await getButton(page, 'Settings').click();
   await getButton(page, /Subscription/).click();
-  await capture(page, 'unknown', "Your subscription hasn't been checked yet");
+  await capture(page, 'unknown', 'Subscription not checked yet');
 });

@@ -74,7 +74,7 @@ describe('expired', () => {
   it('tells a technician why a new phone is empty', async () => {
     await renderWithSubscription({ user: USERS.technician, daysLeft: -2 });
 
-    expect(await screen.findByText(/arrive once the subscription is active/)).toBeOnTheScreen();
+    expect(await screen.findByText(/arrive once it is active/)).toBeOnTheScreen();
   });
 
   it('tells the owner of a new organization that sync is off', async () => {

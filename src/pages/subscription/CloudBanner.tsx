@@ -57,7 +57,7 @@ export function CloudBanner() {
     // An admin who has never subscribed has nothing in the cloud and registers machines on the phone.
     const canStartLocally = role === 'admin' && status === 'neverSubscribed';
     const isMissingData = hasNeverSynced && !waitingWork && !canStartLocally;
-    const emptyNote = 'Machines and customers arrive once the subscription is active.';
+    const emptyNote = 'Machines and customers arrive once it is active.';
     const pausedTitle = status === 'neverSubscribed' ? 'Cloud sync is off' : 'Cloud sync is paused';
     return (
       <Banner

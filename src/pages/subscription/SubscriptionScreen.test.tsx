@@ -78,7 +78,7 @@ describe('status', () => {
   it('is unknown on a phone that has never reached the server', async () => {
     await renderSubscriptionScreen({ daysLeft: 30, isOffline: true });
 
-    expect(screen.getByText("Your subscription hasn't been checked yet")).toBeOnTheScreen();
+    expect(screen.getByText('Subscription not checked yet')).toBeOnTheScreen();
   });
 
   it('counts the work that waits on this phone', async () => {

@@ -53,7 +53,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   }
 
   const result = completedRequest?.result;
-  const notice = (completedRequest && getResultNotice(completedRequest)) ?? getStatusNotice(status);
+  const isResultOutdated = result?.outcome === 'success' && !paidUntil;
+  const resultNotice =
+    completedRequest && !isResultOutdated ? getResultNotice(completedRequest) : null;
+  const notice = resultNotice ?? getStatusNotice(status);
 
   return (
     <Screen

@@ -215,6 +215,18 @@ describe('restore', () => {
     expect(await screen.findByText('Your subscription is active')).toBeOnTheScreen();
   });
 
+  it('withdraws that confirmation when the subscription is revoked', async () => {
+    const { server } = await renderSubscriptionScreen({ daysLeft: 30 });
+    await pressButton('Restore purchase');
+    await screen.findByText('Your subscription is active');
+    server.setExpiry(null);
+
+    await act(async () => server.sendLiveEvent('entitlementChanged'));
+
+    await screen.findByText('Expired');
+    expect(screen.queryByText('Your subscription is active')).toBeNull();
+  });
+
   it.each([
     [null, 'Nothing to restore'],
     ['cancelled', 'Restore cancelled'],

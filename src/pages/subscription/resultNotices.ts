@@ -26,7 +26,7 @@ const PENDING_NOTICE: BannerProps = {
 const UNKNOWN_NOTICE: BannerProps = {
   tone: 'warning',
   icon: CloudCrossIcon,
-  title: "Your subscription hasn't been checked yet",
+  title: 'Subscription not checked yet',
   message: 'That needs a connection to the server. You can keep working meanwhile.',
 };
 
@@ -50,7 +50,7 @@ export function getResultNotice({ request, result }: CompletedRequest): BannerPr
         tone: 'info',
         icon: CloseCircleIcon,
         title: request === 'purchase' ? 'Purchase cancelled' : 'Restore cancelled',
-        message: "You weren't charged, and nothing has changed.",
+        message: "You weren't charged. Nothing changed.",
       };
     case 'failed':
       return result.reason === 'declined'
@@ -64,7 +64,7 @@ export function getResultNotice({ request, result }: CompletedRequest): BannerPr
             tone: 'danger',
             icon: CloudCrossIcon,
             title: "Can't reach server, try again",
-            message: "The status updates by itself when you're back online.",
+            message: "The status updates once you're online.",
           };
     case 'pending':
       return request === 'purchase'
