@@ -146,6 +146,22 @@ def test_short_word_matches_only_the_start_of_a_word(admin, technician, machine)
     assert get_ids(admin, text="platform 9") == [report["id"]]
 
 
+@pytest.mark.parametrize("recent_count", [1, PAGE_SIZE + 1])
+def test_search_pages_reach_past_the_newest_reports(
+    admin, technician, machine, clock, monkeypatch, recent_count
+):
+    monkeypatch.setattr("vendseal.office.report_list.RECENT_REPORT_COUNT", recent_count)
+    reports = [
+        make_report(technician.profile, machine, sealedAt=clock.format_offset(hours=-index))
+        for index in range(PAGE_SIZE + 5)
+    ]
+    technician.push(reports=reports)
+
+    pages = [get_ids(admin, text="harbor canteen", page=page) for page in (1, 2)]
+
+    assert pages[0] + pages[1] == [report["content"]["id"] for report in reports]
+
+
 @pytest.mark.parametrize("text", ["%", "_", "\\", "' OR 1=1"])
 def test_text_has_no_special_characters(admin, other_report, text):
     assert get_ids(admin, text=text) == []

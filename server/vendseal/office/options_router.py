@@ -39,9 +39,9 @@ class OptionList(WireModel):
     selected: Option | None
 
 
-def select_options(entity: Entity, org_id: UUID) -> Select[Any]:
+def select_options(entity: Entity, org_id: UUID) -> Select[UUID, str, Any]:
     """Select the id, label and detail. Admins write reports too, so all users are technicians."""
-    statements: dict[Entity, Select[Any]] = {
+    statements: dict[Entity, Select[UUID, str, Any]] = {
         "customers": select(Customer.id, Customer.name, null()).where(
             Customer.org_id == org_id, Customer.deleted_at.is_(None)
         ),

@@ -15,7 +15,7 @@ from vendseal.exports.responses import create_export_response
 from vendseal.exports.table import Column, Table
 from vendseal.exports.xlsx_writer import MAX_ROW_COUNT
 from vendseal.office.report_filter import Conditions
-from vendseal.office.report_queries import build_ordering
+from vendseal.office.report_list import build_ordering
 from vendseal.office.report_schemas import ReportExportQuery
 from vendseal.reports.models import Report
 from vendseal.services import Services
@@ -88,7 +88,7 @@ def build_columns(query: ReportExportQuery, time_zone: ZoneInfo) -> list[Column[
 
 
 def iterate_rows(
-    services: Services, statement: Select[Any], query: ReportExportQuery
+    services: Services, statement: Select[*tuple[Any, ...]], query: ReportExportQuery
 ) -> Iterator[ExportRow]:
     with services.open_session() as session:
         for text, *columns in session.execute(statement.execution_options(yield_per=FETCH_SIZE)):

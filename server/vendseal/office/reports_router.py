@@ -7,11 +7,12 @@ from vendseal.auth.dependencies import CurrentAdmin
 from vendseal.dependencies import ServicesDep, SessionDep
 from vendseal.invoicing.status import find_invoice_batches
 from vendseal.media.service import MediaKey
-from vendseal.office import report_queries
+from vendseal.office import report_detail
 from vendseal.office.paging import Page
 from vendseal.office.period import OrgTimeZone
 from vendseal.office.report_export import export_report_rows
 from vendseal.office.report_filter import Conditions, ReportFilter, build_report_conditions
+from vendseal.office.report_list import fetch_report_page
 from vendseal.office.report_schemas import (
     ReportDetail,
     ReportExportQuery,
@@ -41,7 +42,7 @@ def list_reports(
     session: SessionDep,
 ) -> Page[ReportListItem]:
     conditions = build_report_conditions(admin.org_id, time_zone, query)
-    return report_queries.fetch_report_page(session, conditions, query)
+    return fetch_report_page(session, admin.org_id, conditions, query)
 
 
 @router.get("/totals")
@@ -71,7 +72,7 @@ def export_reports(
 def get_report_detail(
     report_id: UUID, scope: OrganizationScope, admin: CurrentAdmin, session: SessionDep
 ) -> ReportDetail:
-    detail = report_queries.load_report_detail(session, scope, report_id)
+    detail = report_detail.load_report_detail(session, scope, report_id)
     detail.invoice_batch = find_invoice_batches(session, admin.org_id, [report_id]).get(report_id)
     return detail
 
@@ -80,7 +81,7 @@ def get_report_detail(
 def download_report_pdf(
     report_id: UUID, scope: OrganizationScope, session: SessionDep, services: ServicesDep
 ) -> Response:
-    report = report_queries.get_report(session, scope, report_id)
+    report = report_detail.get_report(session, scope, report_id)
     return create_report_pdf_response(session, services.media_store, report)
 
 
@@ -92,5 +93,5 @@ def download_report_media(
     session: SessionDep,
     services: ServicesDep,
 ) -> Response:
-    report = report_queries.get_report(session, scope, report_id)
-    return report_queries.create_report_media_response(services, report, key)
+    report = report_detail.get_report(session, scope, report_id)
+    return report_detail.create_report_media_response(services, report, key)

@@ -1,7 +1,7 @@
 """The routes with which admins manage share links."""
 
 from collections.abc import Sequence
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
@@ -32,7 +32,7 @@ def list_share_links(
     session: SessionDep,
     services: ServicesDep,
 ) -> Page[ShareLinkItem]:
-    def create_items(rows: Sequence[Row[Any]]) -> list[ShareLinkItem]:
+    def create_items(rows: Sequence[Row[ShareLink, str]]) -> list[ShareLinkItem]:
         return [
             ShareLinkItem(
                 id=link.id,

@@ -8,9 +8,10 @@ from sqlalchemy import select
 
 from vendseal.dependencies import ServicesDep, SessionDep
 from vendseal.media.service import MediaKey
-from vendseal.office import report_queries
+from vendseal.office import report_detail
 from vendseal.office.paging import Page
 from vendseal.office.report_export import export_report_rows
+from vendseal.office.report_list import fetch_report_page
 from vendseal.office.report_schemas import (
     ReportDetail,
     ReportExportQuery,
@@ -49,7 +50,8 @@ def get_shared_overview(viewer: CurrentViewer, session: SessionDep) -> SharedOve
 def list_shared_reports(
     query: Annotated[ReportPageQuery, Query()], viewer: CurrentViewer, session: SessionDep
 ) -> Page[ReportListItem]:
-    return report_queries.fetch_report_page(session, viewer.build_scope(query), query)
+    scope = viewer.build_scope(query)
+    return fetch_report_page(session, viewer.link.org_id, scope, query)
 
 
 @router.get("/reports/export", response_class=Response)
@@ -64,14 +66,14 @@ def export_shared_reports(
 
 @router.get("/reports/{report_id}")
 def get_shared_report(report_id: UUID, viewer: CurrentViewer, session: SessionDep) -> ReportDetail:
-    return report_queries.load_report_detail(session, viewer.build_scope(), report_id)
+    return report_detail.load_report_detail(session, viewer.build_scope(), report_id)
 
 
 @router.get("/reports/{report_id}/pdf", response_class=Response)
 def download_shared_pdf(
     report_id: UUID, viewer: CurrentViewer, session: SessionDep, services: ServicesDep
 ) -> Response:
-    report = report_queries.get_report(session, viewer.build_scope(), report_id)
+    report = report_detail.get_report(session, viewer.build_scope(), report_id)
     return create_report_pdf_response(session, services.media_store, report)
 
 
@@ -83,5 +85,5 @@ def download_shared_media(
     session: SessionDep,
     services: ServicesDep,
 ) -> Response:
-    report = report_queries.get_report(session, viewer.build_scope(), report_id)
-    return report_queries.create_report_media_response(services, report, key)
+    report = report_detail.get_report(session, viewer.build_scope(), report_id)
+    return report_detail.create_report_media_response(services, report, key)

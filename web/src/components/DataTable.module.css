@@ -44,6 +44,11 @@
   }
 }
 
+.twoLineCell {
+  min-width: 7.5rem;
+  overflow-wrap: anywhere;
+}
+
 .linkedRow {
   cursor: pointer;
 

@@ -1,4 +1,4 @@
-import { Box, Group } from '@mantine/core';
+import { Group } from '@mantine/core';
 import type { Icon } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 
@@ -17,9 +17,7 @@ export function NameCell({ icon, tone, title, detail }: NameCellProps) {
   return (
     <Group gap="sm" wrap="nowrap">
       <IconTile icon={icon} tone={tone} size={36} />
-      <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
-        <TwoLineCell title={title} detail={detail} />
-      </Box>
+      <TwoLineCell title={title} detail={detail} />
     </Group>
   );
 }

@@ -26,7 +26,7 @@ export function OptionDropdown({ options, selectedId, emptyMessage, search }: Op
           onChange={({ target }) => search.onChange(target.value)}
         />
       )}
-      <Combobox.Options mah={300} style={{ overflowY: 'auto' }}>
+      <Combobox.Options mah={300} style={{ overflowY: 'auto', overflowWrap: 'anywhere' }}>
         {options.map(({ id, label, detail }) => (
           <Combobox.Option key={id} value={id} active={id === selectedId}>
             <Group justify="space-between" wrap="nowrap" gap="xs">

@@ -21,7 +21,7 @@ export function SearchInput({ placeholder, value = '', onChange }: SearchInputPr
     <TextInput
       type="search"
       aria-label="Search"
-      flex="1 1 15rem"
+      flex={{ base: '1 1 21rem', lg: '1 1 15rem' }}
       maxLength={200}
       placeholder={placeholder}
       leftSection={<SearchNormal1 size={17} aria-hidden />}

@@ -6,7 +6,7 @@
 }
 
 .heading {
-  flex: 1 1 12rem;
+  flex: 1 1 8rem;
   min-width: 0;
   overflow-wrap: anywhere;
 }
@@ -33,6 +33,7 @@
     color: var(--color-secondary-text);
     font-size: 0.8125rem;
     font-weight: 500;
+    white-space: nowrap;
   }
 
   & dd {

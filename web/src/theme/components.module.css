@@ -41,6 +41,10 @@
   background: var(--color-input);
 }
 
+:global([data-mantine-color-scheme='dark']) .segmentedIndicator {
+  background: var(--mantine-color-gray-7);
+}
+
 .segmentedLabel,
 .tab {
   font-weight: 600;

@@ -80,7 +80,11 @@ export const theme = createTheme({
     Notification: { defaultProps: { radius: 'lg', closeButtonProps: { 'aria-label': 'Dismiss' } } },
     SegmentedControl: {
       defaultProps: { withItemsBorders: false },
-      classNames: { root: classes.segmentedControl, label: classes.segmentedLabel },
+      classNames: {
+        root: classes.segmentedControl,
+        indicator: classes.segmentedIndicator,
+        label: classes.segmentedLabel,
+      },
     },
     Tabs: { classNames: { tab: classes.tab } },
   },

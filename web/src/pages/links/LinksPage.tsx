@@ -6,9 +6,9 @@ import { Link } from 'react-router';
 import { api, type Schemas } from '../../api/client';
 import { Card } from '../../components/Card';
 import { type Column, DataTable } from '../../components/DataTable';
+import { NameCell } from '../../components/NameCell';
 import { PageHeader } from '../../components/PageHeader';
 import { StatusBadge } from '../../components/StatusBadge';
-import { TwoLineCell } from '../../components/TwoLineCell';
 import { formatCount } from '../../format/numbers';
 import { useDateFormat } from '../../format/useDateFormat';
 import { useUrlParams } from '../../hooks/useUrlParams';
@@ -33,10 +33,15 @@ export function LinksPage() {
     {
       header: 'Link',
       render: (link) => (
-        <TwoLineCell title={link.name} detail={formatCount(link.reportCount, 'report')} />
+        <NameCell
+          icon={Link21}
+          tone={link.state === 'active' ? 'accent' : 'neutral'}
+          title={link.name}
+          detail={formatCount(link.reportCount, 'report')}
+        />
       ),
     },
-    { header: 'Created by', render: (link) => link.createdByName },
+    { header: 'Created by', isSecondary: true, render: (link) => link.createdByName },
     { header: 'Created', isSecondary: true, render: (link) => formatShortDateTime(link.createdAt) },
     { header: 'Expires', width: 130, render: (link) => formatShortDateTime(link.expiresAt) },
     { header: 'Status', render: (link) => <StatusBadge {...STATE_BADGES[link.state]} /> },

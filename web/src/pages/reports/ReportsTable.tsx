@@ -31,7 +31,7 @@ function createColumns(
     {
       header: 'Sealed',
       sortKey: 'sealed',
-      width: '14.5%',
+      width: '14%',
       render: (report) => (
         <Text inherit miw={96}>
           {formatTime(report.sealedAt)}
@@ -41,13 +41,13 @@ function createColumns(
     {
       header: 'Machine',
       sortKey: 'machine',
-      width: '18%',
+      width: '16%',
       render: (report) => <TwoLineCell title={report.locationLabel} detail={report.machineCode} />,
     },
     {
       header: 'Customer',
       sortKey: 'customer',
-      width: '15%',
+      width: '14%',
       render: (report) => renderName(report.customerName),
     },
     {
@@ -59,7 +59,7 @@ function createColumns(
     },
     {
       header: 'Tasks',
-      width: '18%',
+      width: '17.5%',
       render: (report) => (
         <Group gap={4}>
           {report.taskTypes.map((type) => (

@@ -1,70 +1,23 @@
-"""Reads of reports. `scope` holds the conditions that limit what the caller may see."""
+"""Reads of one report. `scope` holds the conditions that limit what the caller may see."""
 
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from fastapi import Response
 from pydantic import ValidationError
-from sqlalchemy import Row, UnaryExpression, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from vendseal.errors import ConflictError, NotFoundError
 from vendseal.media.service import create_media_response
-from vendseal.office.paging import Page, fetch_page
 from vendseal.office.record_status import check_records
 from vendseal.office.report_filter import Conditions
 from vendseal.office.report_schemas import (
     ReportDetail,
-    ReportListItem,
-    ReportOrder,
-    ReportPageQuery,
 )
-from vendseal.reports.content import ReportContent, TaskType
+from vendseal.reports.content import ReportContent
 from vendseal.reports.models import Report
 from vendseal.reports.schemas import AuditProof
 from vendseal.services import Services
-
-NAME_COLUMNS = {
-    "machine": Report.location_label,
-    "customer": Report.customer_name,
-    "technician": Report.technician_name,
-}
-
-
-def build_ordering(order: ReportOrder) -> list[UnaryExpression[Any]]:
-    """Return a total order that an index of `reports` provides, read forward or backward."""
-    newest_first = [Report.service_at.desc(), Report.id.desc()]
-    oldest_first = [Report.service_at.asc(), Report.id.asc()]
-    is_ascending = order.direction == "asc"
-    if order.sort == "sealed":
-        return oldest_first if is_ascending else newest_first
-    name = NAME_COLUMNS[order.sort]
-    return [name.asc(), *newest_first] if is_ascending else [name.desc(), *oldest_first]
-
-
-def fetch_report_page(
-    session: Session, scope: Conditions, query: ReportPageQuery
-) -> Page[ReportListItem]:
-    def create_items(rows: Sequence[Row[Any]]) -> list[ReportListItem]:
-        reports: list[Report] = [row.Report for row in rows]
-        return [
-            ReportListItem(
-                id=report.id,
-                sealed_at=report.sealed_at,
-                machine_code=report.machine_code,
-                location_label=report.location_label,
-                customer_name=report.customer_name,
-                technician_name=report.technician_name,
-                task_types=[TaskType(task_type) for task_type in report.task_types],
-                line_count=report.line_count,
-                status=status,
-            )
-            for report, status in zip(reports, check_records(session, reports), strict=True)
-        ]
-
-    statement = select(Report).where(*scope).order_by(*build_ordering(query))
-    return fetch_page(session, statement, query.page, create_items)
 
 
 def get_report(session: Session, scope: Conditions, report_id: UUID) -> Report:
