@@ -109,6 +109,12 @@ def test_unserializable_value_fails_only_its_report(technician, machine, fields)
     assert [result["status"] for result in results] == [422, 200]
 
 
+def test_report_with_many_unknown_keys_is_refused_by_its_key_count(technician, machine):
+    report = make_report(technician.profile, machine, **dict.fromkeys(map(str, range(1000))))
+
+    assert "at most 32 keys" in technician.push_one(report=report)["message"]
+
+
 def test_push_is_authenticated_before_its_body_is_parsed(client):
     assert client.post("/sync/push", content=b"[", headers=JSON_HEADERS).status_code == 401
 

@@ -15,6 +15,7 @@ from vendseal.schemas import (
     check_year,
 )
 
+MAX_KEYS = 32
 MAX_TASKS = 50
 MAX_RESTOCK_LINES = 200
 MAX_PHOTOS = 5
@@ -63,6 +64,14 @@ SignerName = Annotated[
 
 class ContentModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, serialize_by_alias=True, extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_key_count(cls, value: object) -> object:
+        # Each unknown key would become an error object, which costs time and memory.
+        if isinstance(value, dict) and len(value) > MAX_KEYS:
+            raise ValueError(f"Object should have at most {MAX_KEYS} keys")
+        return value
 
 
 class TaskContent(ContentModel):
@@ -120,8 +129,8 @@ class ReportContent(ContentModel):
     location_label: NameText
     customer_name: NameText
     technician_name: NameText
-    tasks: list[TaskContent] = Field(min_length=1, max_length=MAX_TASKS)
-    restock_lines: list[RestockLineContent] = Field(max_length=MAX_RESTOCK_LINES)
+    tasks: list[TaskContent] = Field(min_length=1, max_length=MAX_TASKS, fail_fast=True)
+    restock_lines: list[RestockLineContent] = Field(max_length=MAX_RESTOCK_LINES, fail_fast=True)
     photos: list[PhotoContent] = Field(max_length=MAX_PHOTOS)
     signatures: list[SignatureContent] = Field(max_length=2)
 
