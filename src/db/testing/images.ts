@@ -15,7 +15,10 @@ export function createJpeg(): Buffer {
   return Buffer.concat([ONE_PIXEL_JPEG, Buffer.from(randomUUID())]);
 }
 
-export function createPngDataUrl(): string {
-  const png = Buffer.concat([ONE_PIXEL_PNG, Buffer.from(randomUUID())]);
+export function createPng(): Buffer {
+  return Buffer.concat([ONE_PIXEL_PNG, Buffer.from(randomUUID())]);
+}
+
+export function createPngDataUrl(png = createPng()): string {
   return `data:image/png;base64,${png.toString('base64')}`;
 }
