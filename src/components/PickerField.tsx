@@ -40,4 +40,4 @@ export function PickerField({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, fontSize: 16, paddingVertical: 8 } });
+const styles = StyleSheet.create({ value: { flex: 1, fontSize: 16, marginVertical: 8 } });

@@ -20,7 +20,9 @@ interface Props {
 
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, hasList = false, children }: Props) {
-  const backgroundColor = usePalette().background;
+  const { background, divider } = usePalette();
+  // In the dark scheme the sheet and the dimmed screen have the same color, so it needs an edge.
+  const surface = { backgroundColor: background, boxShadow: `0 -1.5px 0 ${divider}` };
   const topInset = useSafeAreaInsets().top;
   const paddingBottom = useBottomInset();
   return (
@@ -36,7 +38,7 @@ export function Sheet({ title, onClose, hasList = false, children }: Props) {
         style={[styles.overlay, { paddingTop: topInset + 24 }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, hasList && styles.fullHeight, { backgroundColor }]}>
+        <View style={[styles.sheet, hasList && styles.fullHeight, surface]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" numberOfLines={3} style={styles.title}>
               {title}

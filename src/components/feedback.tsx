@@ -7,6 +7,9 @@ import { GUTTER, RADIUS } from '../theme';
 import { Banner } from './Banner';
 import { TickCircleIcon, Warning2Icon } from './icons';
 
+/** Keeps a toast below the header, whose buttons must stay visible. */
+const TOAST_TOP_OFFSET = 68;
+
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 = '', text2 }) => (
     <View style={styles.toast}>
@@ -21,7 +24,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOAST_TOP_OFFSET} />;
 }
 
 export function playSuccessHaptic(): void {
@@ -44,6 +47,7 @@ export function showErrorToast(title: string, message?: string): void {
 
 const styles = StyleSheet.create({
   toast: {
+    pointerEvents: 'none',
     alignSelf: 'stretch',
     marginHorizontal: GUTTER,
     borderRadius: RADIUS.control,

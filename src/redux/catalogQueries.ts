@@ -16,16 +16,16 @@ export interface ReadResult<Data> {
 }
 
 /**
- * Query options that leave out `isFetching`. Every commit refetches every mounted query, so without
- * them a long list below the report editor would render again on each keystroke.
+ * A `selectFromResult` that leaves out `isFetching`. Every commit refetches every mounted query, so
+ * without it a long list below the report editor would render again on each keystroke.
  */
-export const RENDER_ON_DATA_CHANGE = {
-  selectFromResult: <Data>({ data, currentData, isError }: Omit<ReadResult<Data>, 'refetch'>) => ({
-    data,
-    currentData,
-    isError,
-  }),
-};
+export function selectReadResult<Data>({
+  data,
+  currentData,
+  isError,
+}: Omit<ReadResult<Data>, 'refetch'>) {
+  return { data, currentData, isError };
+}
 
 export const {
   useListCustomerMachinesQuery,

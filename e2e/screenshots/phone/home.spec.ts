@@ -1,8 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 
 import type { components } from '../../../src/api/schema.gen';
-import { pullCatalog } from '../../support/administration';
-import { saveScreenshot, test } from '../../support/fixtures';
+import { pullCatalog, pushCustomerEdit } from '../../support/administration';
+import { expect, saveScreenshot, test } from '../../support/fixtures';
 import { getButton, setOffline, signInAndSync } from '../../support/phone';
 import { captureScreen, goBack, scrollToTopOf } from '../../support/phoneScreens';
 import { openTab, SAMPLE_MACHINE_CODE, sealReport, startReport } from '../../support/reportFlow';
@@ -47,6 +47,7 @@ test('Home, Reports, Sync and Settings', async ({ page, devServer, organization 
   await goBack(page);
   await captureScreen(page, 'machine-open-draft', 'Continue draft');
   await goBack(page);
+  await scrollToTopOf(getButton(page, 'Scan a machine'));
   await captureScreen(page, 'home-pending', '1 pending');
   await getButton(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
@@ -117,4 +118,36 @@ test('failures', async ({ page, devServer }) => {
   await page.addInitScript('delete window.Worker');
   await page.reload();
   await captureScreen(page, 'recovery-database', "Can't open your data");
+});
+
+test('a record or a role that changes while its screen is open', async ({ page, devServer }) => {
+  const { admin, owner } = await devServer.createOrganization({ data: 'empty' });
+  await signInAndSync(page, admin.user.email);
+  await openTab(page, 'Customers');
+  await getButton(page, 'Add customer').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Riverside Gym');
+  await getButton(page, 'Save customer').click();
+  await captureScreen(page, 'customer-saved', 'No machines here');
+  await expect.poll(async () => (await pullCatalog(page, owner)).customers).toHaveLength(1);
+  await pushCustomerEdit(page, owner, 'Riverside Gym', { deletedAt: new Date().toISOString() });
+  await expect(page.getByText('Customer saved')).not.toBeInViewport();
+  await captureScreen(page, 'customer-not-found', 'Customer not found');
+
+  await page.reload();
+  await openTab(page, 'Articles');
+  await getButton(page, 'Add article').click();
+  await page.route('**/auth/me', (route) =>
+    replyWithJson(route, 200, { ...admin.user, role: 'technician' }),
+  );
+  await setOffline(page, true);
+  await setOffline(page, false);
+  await captureScreen(page, 'form-no-permission', 'Only admins change articles');
+
+  await page.unroute('**/auth/me');
+  await setOffline(page, true);
+  await setOffline(page, false);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mint drops');
+  await replaceDatabaseCalls(page, '() => { throw new Error("The disk is full") }');
+  await getButton(page, 'Save article').click();
+  await captureScreen(page, 'form-not-saved', /free storage/);
 });

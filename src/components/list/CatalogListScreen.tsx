@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useCurrentUser, useMayBeOutOfDate, useSyncStatus } from '../../redux/hooks';
+import { useAppSelector, useCurrentUser, useMayBeOutOfDate } from '../../redux/hooks';
 import { Backdrop } from '../Backdrop';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -30,7 +30,7 @@ export function CatalogListScreen<Item extends { id: string }>({
 }: Props<Item>) {
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
-  const hasSynced = useSyncStatus().lastSyncedAt !== null;
+  const hasSynced = useAppSelector((state) => state.sync.lastSyncedAt !== null);
   const mayBeOutOfDate = useMayBeOutOfDate();
 
   function renderEmptyState() {

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { UNIT_LABELS } from '../../components/reportLabels';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Article } from '../../domain/entities';
-import { useSearchArticlesQuery } from '../../redux/catalogQueries';
+import { selectReadResult, useSearchArticlesQuery } from '../../redux/catalogQueries';
 import { useCurrentUser } from '../../redux/hooks';
 
 const STATUS_OPTIONS = [
@@ -27,6 +27,7 @@ function ArticleRow({ article }: { article: Article }) {
     <ListRow
       title={article.name}
       subtitle={article.sku ? `SKU ${article.sku}` : 'No SKU'}
+      subtitleLineCount={isAdmin ? 1 : undefined}
       leading={
         article.archived ? (
           <IconTile icon={ArchiveBoxIcon} tone="neutral" />
@@ -45,7 +46,10 @@ export function ArticlesScreen() {
   const [status, setStatus] = useState<'active' | 'archived'>('active');
   const archived = status === 'archived';
   const paging = usePaging();
-  const result = useSearchArticlesQuery({ ...paging.request, archived });
+  const result = useSearchArticlesQuery(
+    { ...paging.request, archived },
+    { selectFromResult: selectReadResult },
+  );
   const emptyArchiveState = (
     <EmptyState
       icon={ArchiveBoxIcon}

@@ -10,7 +10,11 @@ import { RecordFallbackScreen } from '../../components/RecordFallbackScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCurrentTime } from '../../components/useCurrentTime';
-import { useListCustomerMachinesQuery, useReadCustomerQuery } from '../../redux/catalogQueries';
+import {
+  selectReadResult,
+  useListCustomerMachinesQuery,
+  useReadCustomerQuery,
+} from '../../redux/catalogQueries';
 import { useCurrentUser } from '../../redux/hooks';
 import type { ScreenProps } from '../../routes/params';
 import { MachineRow } from '../machines/MachineRow';
@@ -21,8 +25,11 @@ export function CustomerDetailScreen({ navigation, route }: ScreenProps<'Custome
   const isAdmin = useCurrentUser().role === 'admin';
   const currentTime = useCurrentTime();
   const paging = usePaging();
-  const customerResult = useReadCustomerQuery(customerId);
-  const machinesResult = useListCustomerMachinesQuery({ customerId, limit: paging.request.limit });
+  const customerResult = useReadCustomerQuery(customerId, { selectFromResult: selectReadResult });
+  const machinesResult = useListCustomerMachinesQuery(
+    { customerId, limit: paging.request.limit },
+    { selectFromResult: selectReadResult },
+  );
   const customer = customerResult.currentData;
   if (!customer) return <RecordFallbackScreen recordName="Customer" result={customerResult} />;
 

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { PAGE_SIZE } from '../../components/list/usePaging';
 import { readCustomer } from '../../db/customers';
-import { addCustomer, addMachine } from '../../db/testing/factories';
+import { addArticle, addCustomer, addMachine } from '../../db/testing/factories';
 import { USERS } from '../../testing/accountFactories';
 import {
   renderTab,
@@ -58,6 +58,17 @@ it('reads one page, and the next at the end of the list', async () => {
   fireEvent(getList(), 'endReached');
 
   await waitFor(() => expect(getList().props.data).toHaveLength(PAGE_SIZE + 1));
+});
+
+it('does not render the list again after a write that leaves it unchanged', async () => {
+  const { storage } = await renderTab('Customers', { seed: addCustomer });
+  await screen.findByText('Harbor Logistics');
+  const propsBeforeWrite = screen.UNSAFE_getByType(FlatList).props;
+
+  await act(async () => void (await addArticle(storage)));
+
+  await screen.findByLabelText('Sync status: 2 pending', { includeHiddenElements: true });
+  expect(screen.UNSAFE_getByType(FlatList).props === propsBeforeWrite).toBe(true);
 });
 
 it('leads an admin from the empty list to the form', async () => {

@@ -7,12 +7,12 @@ import { CatalogListScreen } from '../../components/list/CatalogListScreen';
 import { usePaging } from '../../components/list/usePaging';
 import { ListRow } from '../../components/ListRow';
 import { joinDetails } from '../../components/reportLabels';
-import { useSearchCustomersQuery } from '../../redux/catalogQueries';
+import { selectReadResult, useSearchCustomersQuery } from '../../redux/catalogQueries';
 
 export function CustomersScreen() {
   const navigation = useNavigation();
   const paging = usePaging();
-  const result = useSearchCustomersQuery(paging.request);
+  const result = useSearchCustomersQuery(paging.request, { selectFromResult: selectReadResult });
   return (
     <CatalogListScreen
       title="Customers"

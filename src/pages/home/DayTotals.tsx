@@ -33,7 +33,7 @@ export function DayTotals({ home }: { home: Home }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: 8 },
   tile: {
     flex: 1,
     justifyContent: 'space-between',
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADIUS.card,
   },
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16, letterSpacing: -0.2 },
 });

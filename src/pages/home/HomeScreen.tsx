@@ -12,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useContentBottomPadding } from '../../components/useBottomInset';
 import { useCurrentTime } from '../../components/useCurrentTime';
 import { readHome } from '../../db/home';
+import { selectReadResult } from '../../redux/catalogQueries';
 import { databaseApi, defineRead } from '../../redux/databaseApi';
 import { BLOCK_GAP, GUTTER } from '../../theme';
 import { CloudBanner } from '../subscription/CloudBanner';
@@ -31,7 +32,12 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const paddingBottom = useContentBottomPadding();
-  const { data: home, isError, refetch } = useReadHomeQuery(format(currentTime, 'yyyy-MM-dd'));
+  const localDay = format(currentTime, 'yyyy-MM-dd');
+  const {
+    data: home,
+    isError,
+    refetch,
+  } = useReadHomeQuery(localDay, { selectFromResult: selectReadResult });
   const todaySection = { key: 'today', data: home?.todayReports ?? [] };
   const earlierSection = { key: 'earlier', data: home?.earlierReports ?? [] };
 

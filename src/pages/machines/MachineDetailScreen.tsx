@@ -18,7 +18,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useUserAction } from '../../components/useUserAction';
 import { startDraft } from '../../db/drafts';
-import { useReadMachineDetailQuery } from '../../redux/catalogQueries';
+import { selectReadResult, useReadMachineDetailQuery } from '../../redux/catalogQueries';
 import { useCurrentUser, useUserStorage } from '../../redux/hooks';
 import type { ScreenProps } from '../../routes/params';
 import { MachineHistory } from './MachineHistory';
@@ -30,7 +30,9 @@ export function MachineDetailScreen({ navigation, route }: ScreenProps<'MachineD
   const storage = useUserStorage();
   const { runAction } = useUserAction();
   const isAdmin = useCurrentUser().role === 'admin';
-  const result = useReadMachineDetailQuery(route.params.machineId);
+  const result = useReadMachineDetailQuery(route.params.machineId, {
+    selectFromResult: selectReadResult,
+  });
   const detail = result.currentData;
   if (!detail) return <RecordFallbackScreen recordName="Machine" result={result} />;
   const { machine, customer, openDraftId } = detail;

@@ -4,14 +4,14 @@ import { ShopIcon } from '../../components/icons';
 import { CatalogListScreen } from '../../components/list/CatalogListScreen';
 import { usePaging } from '../../components/list/usePaging';
 import { useCurrentTime } from '../../components/useCurrentTime';
-import { useSearchMachinesQuery } from '../../redux/catalogQueries';
+import { selectReadResult, useSearchMachinesQuery } from '../../redux/catalogQueries';
 import { MachineRow } from './MachineRow';
 
 export function MachinesScreen() {
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const paging = usePaging();
-  const result = useSearchMachinesQuery(paging.request);
+  const result = useSearchMachinesQuery(paging.request, { selectFromResult: selectReadResult });
   return (
     <CatalogListScreen
       title="Machines"

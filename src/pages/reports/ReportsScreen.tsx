@@ -7,6 +7,7 @@ import { usePaging } from '../../components/list/usePaging';
 import { ReportRow } from '../../components/ReportRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { listOwnReports } from '../../db/reports';
+import { selectReadResult } from '../../redux/catalogQueries';
 import { databaseApi, defineRead } from '../../redux/databaseApi';
 import type { ScreenProps } from '../../routes/params';
 
@@ -16,7 +17,7 @@ const { useListOwnReportsQuery } = databaseApi.injectEndpoints({
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const paging = usePaging();
-  const result = useListOwnReportsQuery(paging.request);
+  const result = useListOwnReportsQuery(paging.request, { selectFromResult: selectReadResult });
   return (
     <Backdrop>
       <ScreenHeader title="My reports" subtitle="Sealed, newest first" onBack={navigation.goBack} />
