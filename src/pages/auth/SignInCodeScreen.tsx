@@ -16,6 +16,8 @@ import { CODE_LENGTH, CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { SIGN_IN_MESSAGES } from './signInMessages';
 
+const LINE_BREAK_OPPORTUNITY = '\u200B';
+
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;
   const dispatch = useAppDispatch();
@@ -60,7 +62,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
               Enter the code for
             </AppText>
             <AppText variant="strong" style={styles.centered}>
-              {email}
+              {email.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
             </AppText>
           </View>
         </View>

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { CloudIcon } from '../../components/icons';
 import type { Plan } from '../../domain/entitlement';
-import { FIXED_COLORS, RADIUS } from '../../theme';
+import { FIXED_COLORS, RADIUS, ThemeProvider } from '../../theme';
 import { useSubscriptionSummary } from './useSubscriptionSummary';
 
 export function PlanCard({ plan }: { plan?: Plan }) {
@@ -22,7 +22,10 @@ export function PlanCard({ plan }: { plan?: Plan }) {
         <View style={styles.iconTile}>
           <CloudIcon size={28} variant="Bold" color={FIXED_COLORS.onDark} />
         </View>
-        <Badge label={label} tone={tone} />
+        {/* The card is dark in both schemes, so its badge is light in both. */}
+        <ThemeProvider preference="light">
+          <Badge label={label} tone={tone} />
+        </ThemeProvider>
       </View>
       <View style={styles.name}>
         <AppText variant="heading" color={FIXED_COLORS.onDark}>

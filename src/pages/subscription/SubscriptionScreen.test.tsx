@@ -34,6 +34,7 @@ describe('after sign-in', () => {
     await signInAs(USERS.technician);
 
     expect(await screen.findByText('Vendseal Cloud')).toBeOnTheScreen();
+    expect(screen.queryByText('Scan a machine')).toBeNull();
   });
 
   it('leads to Home through "Continue without cloud"', async () => {

@@ -70,8 +70,8 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
         />
       }
     >
-      <PlanCard plan={entitlement?.plan} />
       {notice && <Banner {...notice} />}
+      <PlanCard plan={entitlement?.plan} />
       <WaitingWorkNotice />
       {entitlement && !entitlement.isOwner && (
         <OwnerCard entitlement={entitlement} status={status} />
