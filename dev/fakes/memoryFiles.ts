@@ -31,7 +31,8 @@ export function createMemoryFiles(): MemoryFiles {
     }
 
     return {
-      readTemporaryFile: async (uri) => readFile(temporaryFiles, uri),
+      readTemporaryFile: async (uri) =>
+        temporaryFiles.get(uri) ?? readFile(files, uri.slice(uri.lastIndexOf('/') + 1)),
       deleteTemporaryFile: async (uri) => void temporaryFiles.delete(uri),
       writeFile,
       getFileUri: async (name) => (files.has(name) ? `${state.rootUri}/${userId}/${name}` : null),

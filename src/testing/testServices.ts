@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { pathToFileURL } from 'node:url';
 
 import { createFakeDevices } from '../../dev/fakes/fakeDevices';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
@@ -20,7 +22,9 @@ function connectFiles(files, nodeFiles, server) {
   function openMediaDirectory(userId) {
     const directory = files.openMediaDirectory(userId);
     const getTemporaryDirectory = (uri) =>
-      uri.startsWith('file:///cache/') ? directory : nodeFiles.openMediaDirectory(userId);
+      uri.startsWith(pathToFileURL(tmpdir()).href)
+        ? nodeFiles.openMediaDirectory(userId)
+        : directory;
     const sendRequest = (method, { url, headers, signal }) =>
       server.handleRequest({ method, path: new URL(url).pathname, headers, signal });
     return {

@@ -60,7 +60,7 @@ async function captureRestock(page: Page) {
   await getButton(page, 'Keep editing').click();
   await quantity.fill('24');
   await page.getByRole('button', { expanded: true }).click();
-  await capture(page, 'editor-restock', 'Restocked articles');
+  await capture(page, 'editor-restock', 'Expires Aug 31, 2028');
 }
 
 async function capturePhotos(page: Page) {
@@ -75,7 +75,7 @@ async function capturePhotos(page: Page) {
   await configureCamera(page, { failure: 'capture' });
   await getButton(page, 'Take photo').click();
   await capture(page, 'camera-failed', "Couldn't save the photo");
-  await findText(page, "Couldn't save the photo").click();
+  await expect(page.getByText("Couldn't save the photo")).not.toBeInViewport();
   await configureCamera(page, { failure: 'none' });
   for (const count of [3, 4, 5]) await takePhoto(page, count);
   await getButton(page, 'View Photo 5').waitFor();
