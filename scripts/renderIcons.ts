@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import which from 'which';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../assets');
 const IMAGES = [
@@ -12,7 +13,7 @@ const IMAGES = [
 
 async function renderIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
   });
   for (const { source, output, size } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
