@@ -1,6 +1,7 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
+from operator import itemgetter
 from typing import Any, ClassVar, cast
 
 import psycopg
@@ -53,7 +54,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 
 def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
-    """Insert `rows`, which all have the same keys, with COPY in the session's transaction."""
+    """Insert `rows`, which have the same two or more keys, with COPY in the transaction."""
     if not rows:
         return
     columns = list(rows[0])
@@ -62,5 +63,5 @@ def copy_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, o
     )
     connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row([row[column] for column in columns])
+        for values in map(itemgetter(*columns), rows):
+            copy.write_row(values)

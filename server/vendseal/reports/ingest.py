@@ -28,6 +28,8 @@ from vendseal.reports.models import Report, RestockLine
 from vendseal.reports.recovery import is_recovering, rebuild_missing_rows
 from vendseal.reports.references import IDS, References, ResolvedMachine
 
+ARRAY_COLUMNS = ("task_types", "article_ids", "media_keys")
+
 
 class Receipt(NamedTuple):
     org_id: UUID
@@ -46,6 +48,11 @@ SELECT_RECEIPTS = select(
     Report.audit_sequence,
     Report.audit_chain_value,
 ).where(Report.id == IDS)
+
+
+def format_array(items: list[str]) -> str:
+    """Ids, task types and media keys need no quoting, and psycopg's general dumper is slow."""
+    return "{" + ",".join(items) + "}"
 
 
 class ReportBatch:
@@ -106,7 +113,7 @@ class ReportBatch:
             "content_hash": report.content_hash,
             "content": report.canonical_json,
         }
-        self._report_rows.append(row)
+        self._report_rows.append(row | {name: format_array(row[name]) for name in ARRAY_COLUMNS})
         self._line_rows += derive_line_rows(content, row["service_at"])
         self._linked_ids.append(report.id)
         if content.corrects_report_id:
