@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" type="image/svg+xml" href="../assets/favicon.svg" />
   </head>
   <body>
     <div id="root"></div>

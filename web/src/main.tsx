@@ -13,6 +13,7 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
+import faviconUrl from '../../assets/favicon.svg';
 import { queryClient } from './api/queryClient';
 import { routes } from './routes';
 import { resolveCssVariables } from './theme/cssVariables';
@@ -26,6 +27,7 @@ const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL 
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>
+    <link rel="icon" href={faviconUrl} />
     <MantineProvider
       theme={theme}
       cssVariablesResolver={resolveCssVariables}

@@ -2,6 +2,7 @@ import { useThrottledCallback } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 
+const CLOSE_UNAUTHENTICATED = 4401;
 const RECONNECT_DELAY_MS = 5000;
 const REFETCH_INTERVAL_MS = 2000;
 
@@ -29,8 +30,9 @@ export function useLiveUpdates(): boolean {
         // `ready` refetches too: changes made before the connection opened were not announced.
         if (type !== 'heartbeat') refetchQueries();
       };
-      socket.onclose = () => {
+      socket.onclose = ({ code }) => {
         setIsConnected(false);
+        if (code === CLOSE_UNAUTHENTICATED) refetchQueries();
         reconnectTimer = window.setTimeout(connect, RECONNECT_DELAY_MS);
       };
     }

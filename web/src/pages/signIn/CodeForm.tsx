@@ -3,6 +3,7 @@ import { matches, useForm } from '@mantine/form';
 
 import { api } from '../../api/client';
 import { getErrorMessage, showError, showSuccess } from '../../api/errors';
+import { queryClient } from '../../api/queryClient';
 
 const CODE_LENGTH = 6;
 
@@ -13,6 +14,8 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
   });
   // Its success refetches the session, which replaces this page.
   const signIn = api.useMutation('post', '/api/office/sign-in', {
+    // An earlier session in this tab may have cached another organization's data.
+    onSuccess: () => queryClient.removeQueries({ type: 'inactive' }),
     onError: (error) => form.setFieldError('code', getErrorMessage(error)),
   });
   const resendCode = api.useMutation('post', '/api/office/request-code', {
