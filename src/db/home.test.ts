@@ -3,7 +3,7 @@ import { applyPushOutcomes, listPendingSequences, readEntries } from './outbox';
 import { listOwnReports } from './reports';
 import { addArticle, addDraft, sealTestReport } from './testing/factories';
 import { openTestStorage, removeTestDirectories, setClock } from './testing/storage';
-import { listPendingKeys, recordUploadOutcome } from './uploads';
+import { listPendingKeys, recordUploadOutcomes } from './uploads';
 
 // Without an offset, these are times of the phone's own time zone.
 const END_OF_YESTERDAY = '2027-01-03T23:59:59';
@@ -22,7 +22,11 @@ async function markAllSynced() {
     storage,
     entries.map((entry) => ({ entry, errorCode: null })),
   );
-  for (const key of await listPendingKeys(storage)) await recordUploadOutcome(storage, key, null);
+  const keys = await listPendingKeys(storage);
+  await recordUploadOutcomes(
+    storage,
+    keys.map((key) => ({ key, errorCode: null })),
+  );
 }
 
 it("lists and counts the reports of the phone's local day", async () => {

@@ -1,7 +1,14 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 
+import { isAnyOf } from './bulk';
 import { uploads } from './schema/user';
 import type { UserStorage } from './userStorage';
+
+export interface UploadOutcome {
+  key: string;
+  /** Null when the server has the file. */
+  errorCode: string | null;
+}
 
 const IS_PENDING = and(isNull(uploads.uploadedAt), isNull(uploads.errorCode));
 
@@ -21,17 +28,20 @@ export function countPendingUploads(storage: UserStorage): Promise<number> {
   return storage.database.read((db) => db.$count(uploads, IS_PENDING));
 }
 
-/** A null `errorCode` records that the server has the file. */
-export async function recordUploadOutcome(
+export function recordUploadOutcomes(
   storage: UserStorage,
-  key: string,
-  errorCode: string | null,
+  outcomes: UploadOutcome[],
 ): Promise<void> {
-  const uploadedAt = errorCode ? null : storage.getCurrentTime().toISOString();
-  await storage.database.write((db) =>
-    db
-      .update(uploads)
-      .set({ uploadedAt, errorCode })
-      .where(and(eq(uploads.key, key), isNull(uploads.uploadedAt))),
-  );
+  const now = storage.getCurrentTime().toISOString();
+  return storage.database.write(async (db) => {
+    for (const errorCode of new Set(outcomes.map((outcome) => outcome.errorCode))) {
+      const keys = outcomes
+        .filter((outcome) => outcome.errorCode === errorCode)
+        .map(({ key }) => key);
+      await db
+        .update(uploads)
+        .set({ uploadedAt: errorCode ? null : now, errorCode })
+        .where(and(isAnyOf(uploads.key, keys), isNull(uploads.uploadedAt)));
+    }
+  });
 }

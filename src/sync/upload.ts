@@ -1,10 +1,12 @@
 import { isApiError } from '../api/apiError';
-import { listPendingKeys, recordUploadOutcome } from '../db/uploads';
+import { listPendingKeys, recordUploadOutcomes, type UploadOutcome } from '../db/uploads';
 import { MISSING_FILE, REFUSED_FILE } from '../domain/syncErrors';
 import type { SyncContext } from './context';
 import { ensureSyncEpoch } from './pull';
+import { runWorkerPool } from './workerPool';
 
-const CONCURRENT_UPLOAD_COUNT = 8;
+/** A commit flushes the disk and refreshes the screens, so outcomes are recorded in groups. */
+const RECORD_DELAY_MS = 250;
 
 /** Resolves to an error code when a retry cannot help, and to null once the server has the file. */
 async function uploadFile(
@@ -21,24 +23,28 @@ async function uploadFile(
   }
 }
 
-/**
- * Each worker stops at its first failure. So an outage costs one request per worker, and a file
- * that keeps failing does not hold up the others.
- */
 export async function uploadPendingFiles(context: SyncContext): Promise<void> {
   const keys = await listPendingKeys(context.storage);
   if (keys.length === 0) return;
   await ensureSyncEpoch(context);
+  const unrecordedOutcomes = new Set<UploadOutcome>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function runWorker(): Promise<void> {
-    for (let key = keys.shift(); key; key = keys.shift()) {
-      await recordUploadOutcome(context.storage, key, await uploadFile(context, key));
-    }
+  async function recordOutcomes(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    const outcomes = [...unrecordedOutcomes];
+    await recordUploadOutcomes(context.storage, outcomes);
+    outcomes.forEach((outcome) => unrecordedOutcomes.delete(outcome));
   }
 
-  const results = await Promise.allSettled(
-    Array.from({ length: CONCURRENT_UPLOAD_COUNT }, runWorker),
-  );
-  const failure = results.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  try {
+    await runWorkerPool(keys, async (key) => {
+      unrecordedOutcomes.add({ key, errorCode: await uploadFile(context, key) });
+      // After a failure the outcomes stay unrecorded, and the last call reports the error.
+      timer ??= setTimeout(() => recordOutcomes().catch(() => undefined), RECORD_DELAY_MS);
+    });
+  } finally {
+    await recordOutcomes();
+  }
 }
