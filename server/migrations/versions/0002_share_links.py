@@ -1,4 +1,4 @@
-"""Share links, and the indexes that sort the office's reports table by name."""
+"""Share links and the reports that each one opens."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -28,7 +28,3 @@ def upgrade() -> None:
         sa.Column("link_id", sa.Uuid, sa.ForeignKey("share_links.id"), primary_key=True),
         sa.Column("report_id", sa.Uuid, sa.ForeignKey("reports.id"), primary_key=True),
     )
-    for column in ("location_label", "customer_name", "technician_name"):
-        op.create_index(
-            f"ix_reports_by_{column}", "reports", ["org_id", column, sa.text("service_at DESC")]
-        )

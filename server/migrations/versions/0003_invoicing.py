@@ -32,6 +32,11 @@ def upgrade() -> None:
         sa.Column("batch_id", sa.Uuid, sa.ForeignKey("invoice_batches.id"), primary_key=True),
         sa.Column("report_id", sa.Uuid, sa.ForeignKey("reports.id"), primary_key=True, index=True),
         sa.Column("reversed_batch_id", sa.Uuid, sa.ForeignKey("invoice_batches.id")),
+        sa.Index(
+            "ix_invoice_entries_reversals",
+            "report_id",
+            postgresql_where=sa.text("reversed_batch_id IS NOT NULL"),
+        ),
     )
     op.create_table(
         "invoice_files",
