@@ -1,6 +1,8 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { request, type IncomingMessage } from 'node:http';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import axios from 'axios';
@@ -25,14 +27,11 @@ function openDirectory(directory: string): MediaDirectory {
     listFileNames: () => readdir(directory),
     deleteFile: (name) => rm(getPath(name), { force: true }),
     async uploadFile(name, { url, headers, signal }) {
-      const response = await axios.put<string>(url, await readFile(getPath(name)), {
-        headers,
-        signal,
-        responseType: 'text',
-        validateStatus: null,
-        maxRedirects: 0,
-      });
-      return { status: response.status, body: response.data };
+      const bytes = await readFile(getPath(name));
+      const response = await new Promise<IncomingMessage>((resolve, reject) =>
+        request(url, { method: 'PUT', headers, signal }, resolve).on('error', reject).end(bytes),
+      );
+      return { status: Number(response.statusCode), body: await text(response) };
     },
     async downloadFile(name, { url, headers, signal }) {
       const response = await axios.get<Uint8Array>(url, {

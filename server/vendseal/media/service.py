@@ -4,8 +4,8 @@ import logging
 from typing import Annotated
 from uuid import UUID
 
+import aiofiles.os
 from fastapi import Path, Response
-from fastapi.concurrency import run_in_threadpool
 from PIL import JpegImagePlugin, PngImagePlugin
 from sqlalchemy import bindparam, func
 from sqlalchemy.dialects.postgresql import insert
@@ -66,15 +66,20 @@ def record_file(services: Services, org_id: UUID, key: str, size_bytes: int) -> 
         connection.execute(INSERT_MEDIA_FILE, parameters)
 
 
-async def store_media(services: Services, org_id: UUID, key: str, data: bytes) -> None:
+def write_media(services: Services, org_id: UUID, key: str, data: bytes) -> None:
     """A repeated upload writes the file again, which repairs a damaged or lost one."""
-    await run_in_threadpool(validate_image, key, data)
+    validate_image(key, data)
     try:
-        await services.media_store.write(org_id, key, data)
+        services.media_store.write(org_id, key, data)
     except OSError as error:
         logger.error("MEDIA_DIRECTORY is not writable: %r", error)
         raise StorageUnavailableError("The server can't store files right now.") from error
-    await run_in_threadpool(record_file, services, org_id, key, len(data))
+    record_file(services, org_id, key, len(data))
+
+
+async def store_media(services: Services, org_id: UUID, key: str, data: bytes) -> None:
+    # One thread pool call for all steps costs much less than one call for each.
+    await aiofiles.os.wrap(write_media)(services, org_id, key, data)
 
 
 def create_media_response(services: Services, org_id: UUID, key: str) -> Response:

@@ -3,11 +3,9 @@ from pathlib import Path
 from typing import Protocol
 from uuid import UUID, uuid4
 
-import aiofiles.os
-
 
 class MediaStore(Protocol):
-    async def write(self, org_id: UUID, key: str, data: bytes) -> None:
+    def write(self, org_id: UUID, key: str, data: bytes) -> None:
         """Store `data` atomically and durably."""
 
     def read(self, org_id: UUID, key: str) -> bytes | None: ...
@@ -21,9 +19,8 @@ class FileMediaStore:
         # The hash prefix keeps directories small.
         return self.root_directory / str(org_id) / key[:2] / key
 
-    async def write(self, org_id: UUID, key: str, data: bytes) -> None:
-        # One thread pool call for all steps costs much less than one call for each.
-        await aiofiles.os.wrap(write_file_durably)(self.get_path(org_id, key), data)
+    def write(self, org_id: UUID, key: str, data: bytes) -> None:
+        write_file_durably(self.get_path(org_id, key), data)
 
     def read(self, org_id: UUID, key: str) -> bytes | None:
         try:
