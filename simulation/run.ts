@@ -1,4 +1,5 @@
 /** Runs many fault schedules, prints how often each event occurred, and fails on any violation. */
+import { setMaxListeners } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { splitIntoChunks } from '../src/db/bulk';
@@ -7,6 +8,9 @@ import { startSimulationServer } from './server';
 
 /** All phones share one address, and this keeps their sign-ins below the server's hourly limit. */
 const SCHEDULES_PER_SERVER = 200;
+
+// Every concurrent upload listens to one abort signal, and Node reports more than 10 as a leak.
+setMaxListeners(100);
 
 const { values: options } = parseArgs({
   options: {
