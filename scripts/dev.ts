@@ -31,8 +31,8 @@ async function startDevelopment(isLan: boolean): Promise<void> {
     { ...options, stdio: ['ignore', 'inherit', 'inherit'] },
   );
   await startHttpProcess(
-    'npx',
-    ['vite', 'web', '--port', OFFICE_PORT, '--strictPort'],
+    'npm',
+    ['run', 'dev', '--workspace', 'web', '--', '--port', OFFICE_PORT, '--strictPort'],
     `${officeOrigin}/office/`,
     options,
   );
