@@ -34,6 +34,15 @@ export function createFakeCamera({ Preview, createPhoto }: FakeCameraOptions): F
     failure: 'none',
   };
   const scanListeners = new Set<(payload: string) => void>();
+  const permissionActions = {
+    getPermission: async () => state.permission,
+    async requestPermission() {
+      if (state.permission === 'undetermined' || state.permission === 'denied') {
+        state.permission = state.promptResult;
+      }
+      return state.permission;
+    },
+  };
 
   function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps) {
     const reportScan = useEffectEvent(onScan);
@@ -62,13 +71,7 @@ export function createFakeCamera({ Preview, createPhoto }: FakeCameraOptions): F
   return {
     state,
     scan: (payload) => scanListeners.forEach((listener) => listener(payload)),
-    getPermission: async () => state.permission,
-    async requestPermission() {
-      if (state.permission === 'undetermined' || state.permission === 'denied') {
-        state.permission = state.promptResult;
-      }
-      return state.permission;
-    },
+    usePermissionActions: () => permissionActions,
     ScannerView,
     PhotoView,
   };

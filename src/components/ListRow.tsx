@@ -12,10 +12,10 @@ interface Props {
   subtitle?: string | null;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Defaults to `badge`, or else to a chevron when the row is pressable. */
+  /** Defaults to `accessory`, or else to a chevron when the row is pressable. */
   trailing?: ReactNode;
-  /** Shown at the end of the row, or below the text where the row is too narrow for both. */
-  badge?: ReactNode;
+  /** A badge or button at the end of the row, or below the text where both do not fit. */
+  accessory?: ReactNode;
   onPress?: () => void;
 }
 
@@ -25,7 +25,7 @@ export function ListRow({
   subtitleLineCount,
   leading,
   trailing,
-  badge,
+  accessory,
   onPress,
 }: Props) {
   const palette = usePalette();
@@ -45,9 +45,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isCompact && !!badge && <View style={styles.stackedBadge}>{badge}</View>}
+        {isCompact && !!accessory && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
-      {trailing ?? (badge && !isCompact ? badge : chevron)}
+      {trailing ?? (accessory && !isCompact ? accessory : chevron)}
     </>
   );
 
@@ -62,5 +62,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 64, paddingVertical: 12 },
   text: { flex: 1 },
-  stackedBadge: { alignItems: 'flex-start', marginTop: 6 },
+  stackedAccessory: { alignItems: 'flex-start', marginTop: 6 },
 });

@@ -35,7 +35,7 @@ export function ReportRow({ report }: { report: ReportSummary }) {
       title={report.locationLabel}
       subtitle={subtitle}
       leading={<IconTile icon={icon} tone={tone} />}
-      badge={<ReportStateBadge report={report} />}
+      accessory={<ReportStateBadge report={report} />}
       onPress={() => navigation.navigate(route, { reportId: report.id })}
     />
   );

@@ -26,6 +26,6 @@ export function RestockList({ lines }: { lines: RestockLine[] }) {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: 2, paddingVertical: 12 },
-  summary: { flexDirection: 'row', gap: 12 },
-  article: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  article: { flexGrow: 1, flexBasis: '50%' },
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ export function Sheet({ title, onClose, hasList = false, children }: Props) {
   const surface = { backgroundColor: background, boxShadow: `0 -1.5px 0 ${divider}` };
   const topInset = useSafeAreaInsets().top;
   const paddingBottom = useBottomInset();
+  // The keyboard of an input behind the sheet would cover the sheet's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -40,7 +42,13 @@ export function Sheet({ title, onClose, hasList = false, children }: Props) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, hasList && styles.fullHeight, surface]}>
           <View style={styles.header}>
-            <AppText variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+            <AppText
+              variant="heading"
+              role="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon={CloseCircleIcon} accessibilityLabel="Close" onPress={onClose} />

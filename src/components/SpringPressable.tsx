@@ -21,8 +21,8 @@ export function SpringPressable({ style, ...pressableProps }: Props) {
 
   const animatePress = (toValue: number) =>
     Animated.spring(pressProgress, { toValue, speed: 36, useNativeDriver: true }).start();
-  const interpolatePress = (pressedValue: number) =>
-    pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  const interpolatePress = (outputRange: [number, number]) =>
+    pressProgress.interpolate({ inputRange: [0, 1], outputRange });
 
   return (
     <AnimatedPressable
@@ -33,8 +33,9 @@ export function SpringPressable({ style, ...pressableProps }: Props) {
       style={[
         style,
         {
-          opacity: pressableProps.disabled ? 0.45 : interpolatePress(0.8),
-          transform: [{ scale: interpolatePress(isMotionReduced ? 1 : 0.97) }],
+          // After the native driver has set the opacity, iOS ignores a static value for it.
+          opacity: interpolatePress(pressableProps.disabled ? [0.45, 0.45] : [1, 0.8]),
+          transform: [{ scale: interpolatePress([1, isMotionReduced ? 1 : 0.97]) }],
         },
       ]}
     />

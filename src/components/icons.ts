@@ -28,7 +28,6 @@ export { default as ElectricityIcon } from 'iconsax-react-nativejs/dist/esm/Elec
 export { default as EyeIcon } from 'iconsax-react-nativejs/dist/esm/Eye';
 export { default as FlashIcon } from 'iconsax-react-nativejs/dist/esm/Flash';
 export { default as FlashSlashIcon } from 'iconsax-react-nativejs/dist/esm/FlashSlash';
-export { default as GalleryIcon } from 'iconsax-react-nativejs/dist/esm/Gallery';
 export { default as GallerySlashIcon } from 'iconsax-react-nativejs/dist/esm/GallerySlash';
 export { default as Home2Icon } from 'iconsax-react-nativejs/dist/esm/Home2';
 export { default as InfoCircleIcon } from 'iconsax-react-nativejs/dist/esm/InfoCircle';

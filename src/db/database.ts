@@ -13,6 +13,7 @@ export type TableName =
   | 'machines'
   | 'outbox'
   | 'reports'
+  | 'search_suffixes'
   | 'search_terms'
   | 'uploads'
   | 'used_articles';
@@ -22,7 +23,6 @@ export type Executor = SqliteRemoteDatabase;
 
 export interface Page {
   limit: number;
-  offset?: number;
 }
 
 /** All access goes through one queue, so a callback must not call `read` or `write` itself. */

@@ -13,10 +13,7 @@ export function defineKey<Value>(name: string): StorageKey<Value> {
   return { name };
 }
 
-export async function selectValue<Value>(
-  db: Executor,
-  key: StorageKey<Value>,
-): Promise<Value | null> {
+async function selectValue<Value>(db: Executor, key: StorageKey<Value>): Promise<Value | null> {
   const row = await db.select().from(keyValues).where(eq(keyValues.key, key.name)).get();
   return row ? (row.value as Value) : null;
 }

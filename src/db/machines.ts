@@ -96,13 +96,10 @@ export function searchMachines(
 export function listCustomerMachines(
   storage: UserStorage,
   customerId: string,
-  { limit, offset = 0 }: Page,
+  { limit }: Page,
 ): Promise<MachineSummary[]> {
   return storage.database.read((db) =>
-    selectSummaries(db, isMachineOf(customerId))
-      .orderBy(machines.locationLabel)
-      .limit(limit)
-      .offset(offset),
+    selectSummaries(db, isMachineOf(customerId)).orderBy(machines.locationLabel).limit(limit),
   );
 }
 

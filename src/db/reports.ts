@@ -169,13 +169,12 @@ export function readReport(storage: UserStorage, id: string): Promise<SealedRepo
 /** The user's sealed reports, newest first. */
 export async function listOwnReports(
   storage: UserStorage,
-  { limit, offset = 0 }: Page,
+  { limit }: Page,
 ): Promise<ReportSummary[]> {
   const rows = await storage.database.read((db) =>
     selectReports(db, eq(reports.technicianId, storage.user.id))
       .orderBy(desc(reports.sealedAt))
-      .limit(limit)
-      .offset(offset),
+      .limit(limit),
   );
   return rows.map(summarizeReport);
 }

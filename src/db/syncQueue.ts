@@ -58,7 +58,7 @@ function getChangeTitle(change: OutboxChange): string {
 /** Items with an error come first. */
 export async function listSyncQueue(
   storage: UserStorage,
-  { limit, offset = 0 }: Page,
+  { limit }: Page,
 ): Promise<SyncQueueItem[]> {
   const rows = await storage.database.read((db) =>
     db
@@ -75,8 +75,7 @@ export async function listSyncQueue(
       .leftJoin(outbox, eq(outbox.rowId, ITEM_ID))
       .leftJoin(reports, eq(reports.id, ITEM_ID))
       .orderBy(desc(sql`item.error_code is not null`), reports.sealedAt, outbox.sequence)
-      .limit(limit)
-      .offset(offset),
+      .limit(limit),
   );
   return rows.map(({ errorCode, change, isReverted, reportTitle, ...item }) => ({
     ...item,

@@ -7,6 +7,7 @@ import { INVALID_MACHINE_CODE_MESSAGE, MACHINE_CODE_PATTERN } from './machineCod
 import { RuleError } from './ruleError';
 import { countCodePoints, sanitizeText } from './text';
 
+export const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const PLAIN_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 const QUANTITY_MESSAGE = `Quantity must be a whole number from 1 to ${MAX_QUANTITY}`;
 
@@ -51,10 +52,7 @@ export const customerSchema = object({
   name: defineText('Name').required("Enter the customer's name"),
   contactName: defineText('Contact person'),
   phone: defineText('Phone'),
-  email: defineText('Email').matches(
-    /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
-    'Enter an email like name@example.com',
-  ),
+  email: defineText('Email').matches(EMAIL_PATTERN, 'Enter an email like name@example.com'),
   billingRef: defineText('Billing reference'),
   notes: notesSchema,
 });

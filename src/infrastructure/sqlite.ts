@@ -6,6 +6,7 @@ async function executeStatement(database: SQLiteDatabase, sql: string, parameter
   const statement = await database.prepareAsync(sql);
   let rows: SqlValue[][];
   try {
+    // Row objects would merge two columns of one name. Drizzle's own Expo driver makes this call too.
     const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
     rows = await result.getAllAsync();
   } catch (error) {

@@ -22,10 +22,15 @@ export interface PhotoViewProps {
   onError: () => void;
 }
 
-/** Both views fill their parent and draw no controls. */
-export interface CameraService {
+export interface PermissionActions {
   getPermission(): Promise<CameraPermission>;
   requestPermission(): Promise<CameraPermission>;
+}
+
+/** Both views fill their parent and draw no controls. */
+export interface CameraService {
+  /** Returns the same object on every render. */
+  usePermissionActions(): PermissionActions;
   ScannerView: ComponentType<ScannerViewProps>;
   PhotoView: ComponentType<PhotoViewProps>;
 }

@@ -16,20 +16,19 @@ export interface CameraAccess {
 
 /** Prompts for the camera permission on first use, and follows changes made in the system settings. */
 export function useCameraAccess(): CameraAccess {
-  const { camera } = useServices();
+  const { getPermission, requestPermission } = useServices().camera.usePermissionActions();
   const [permission, setPermission] = useState<CameraPermission>('undetermined');
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    void camera
-      .getPermission()
-      .then((current) => (current === 'undetermined' ? camera.requestPermission() : current))
+    void getPermission()
+      .then((current) => (current === 'undetermined' ? requestPermission() : current))
       .then(setPermission, () => setHasFailed(true));
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void camera.getPermission().then(setPermission);
+      if (appState === 'active') void getPermission().then(setPermission, () => setHasFailed(true));
     });
     return () => subscription.remove();
-  }, [camera]);
+  }, [getPermission, requestPermission]);
 
   const isRefused = permission === 'denied' || permission === 'blocked';
   const failure = hasFailed ? 'failed' : null;
@@ -40,7 +39,7 @@ export function useCameraAccess(): CameraAccess {
     resolveProblem() {
       if (permission === 'blocked') return void Linking.openSettings();
       setHasFailed(false);
-      void camera.requestPermission().then(setPermission, () => setHasFailed(true));
+      void requestPermission().then(setPermission, () => setHasFailed(true));
     },
   };
 }

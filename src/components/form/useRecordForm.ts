@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
 
 import { showSuccessToast } from '../feedback';
@@ -60,7 +59,6 @@ export function useRecordForm<Values extends FormikValues>({
   });
 
   usePreventRemove(form.dirty, ({ data: { action } }) => {
-    Keyboard.dismiss();
     if (isFinished.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { getPhotoKey, type Photo } from '../../domain/report';
 import { FIXED_COLORS, RADIUS } from '../../theme';
@@ -8,6 +9,7 @@ import { formatDateTime } from '../format';
 import { OverlayHeader } from '../OverlayHeader';
 import { useBottomInset } from '../useBottomInset';
 import { MediaImage } from './MediaImage';
+import { PinchZoomView } from './PinchZoomView';
 
 interface Props {
   photos: Photo[];
@@ -30,7 +32,8 @@ export function PhotoGallery({ photos, initialIndex, onClose }: Props) {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.gallery, { paddingBottom }]}>
+      {/* An Android Modal lies outside the app's gesture root. */}
+      <GestureHandlerRootView style={[styles.gallery, { paddingBottom }]}>
         <OverlayHeader title={`Photo ${currentIndex + 1} of ${photos.length}`} onBack={onClose} />
         <FlatList
           horizontal
@@ -46,12 +49,14 @@ export function PhotoGallery({ photos, initialIndex, onClose }: Props) {
           }
           renderItem={({ item, index }) => (
             <View style={{ width, height: pageHeight }}>
-              <MediaImage
-                mediaKey={getPhotoKey(item)}
-                accessibilityLabel={`Photo ${index + 1}, full screen`}
-                contentFit="contain"
-                placeholderColor={FIXED_COLORS.onDarkSecondary}
-              />
+              <PinchZoomView>
+                <MediaImage
+                  mediaKey={getPhotoKey(item)}
+                  accessibilityLabel={`Photo ${index + 1}, full screen`}
+                  contentFit="contain"
+                  placeholderColor={FIXED_COLORS.onDarkSecondary}
+                />
+              </PinchZoomView>
             </View>
           )}
         />
@@ -68,7 +73,7 @@ export function PhotoGallery({ photos, initialIndex, onClose }: Props) {
             ))}
           </View>
         </View>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

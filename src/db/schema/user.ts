@@ -70,6 +70,13 @@ export const searchTerms = sqliteTable(
   ],
 );
 
+/** The suffixes of each distinct word, which map the middle of a word to its `searchTerms`. */
+export const searchSuffixes = sqliteTable(
+  'search_suffixes',
+  { suffix: text('suffix').notNull(), term: text('term').notNull() },
+  (table) => [primaryKey({ columns: [table.suffix, table.term] })],
+);
+
 export const drafts = sqliteTable('drafts', {
   id: text('id').primaryKey(),
   document: text('document', { mode: 'json' }).$type<Draft>().notNull(),

@@ -1,10 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Camera, CameraView } from 'expo-camera';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
 
 import { deviceCamera } from './deviceCamera';
 
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  useCameraPermissions: jest.fn(),
+}));
 jest.mock('./compressPhoto', () => ({ compressPhoto: async (uri) => `${uri}.compressed` }));
 
 const { ScannerView, PhotoView } = deviceCamera;
@@ -18,9 +22,10 @@ it.each([
   ['denied', { status: 'denied', granted: false, canAskAgain: true }],
   ['blocked', { status: 'denied', granted: false, canAskAgain: false }],
 ])('reports the permission as %s', async (expectedPermission, response) => {
-  jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue(response);
+  useCameraPermissions.mockReturnValue([null, jest.fn(), async () => response]);
+  const { result } = renderHook(deviceCamera.usePermissionActions);
 
-  expect(await deviceCamera.getPermission()).toBe(expectedPermission);
+  expect(await result.current.getPermission()).toBe(expectedPermission);
 });
 
 it('scans QR codes only', () => {

@@ -1,11 +1,17 @@
-import { Camera, CameraView, type BarcodeSettings, type PermissionResponse } from 'expo-camera';
+import {
+  CameraView,
+  useCameraPermissions,
+  type BarcodeSettings,
+  type PermissionResponse,
+} from 'expo-camera';
 import { File } from 'expo-file-system';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type {
   CameraPermission,
   CameraService,
+  PermissionActions,
   PhotoViewProps,
   ScannerViewProps,
 } from '../../services/camera';
@@ -17,6 +23,17 @@ function toCameraPermission(response: PermissionResponse): CameraPermission {
   if (response.granted) return 'granted';
   if (!response.canAskAgain) return 'blocked';
   return response.status === 'undetermined' ? 'undetermined' : 'denied';
+}
+
+function usePermissionActions(): PermissionActions {
+  const [, requestResponse, getResponse] = useCameraPermissions({ get: false });
+  return useMemo(
+    () => ({
+      getPermission: () => getResponse().then(toCameraPermission),
+      requestPermission: () => requestResponse().then(toCameraPermission),
+    }),
+    [getResponse, requestResponse],
+  );
 }
 
 function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps) {
@@ -60,8 +77,7 @@ function PhotoView({ ref, isTorchOn, onReady, onError }: PhotoViewProps) {
 }
 
 export const deviceCamera: CameraService = {
-  getPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
+  usePermissionActions,
   ScannerView,
   PhotoView,
 };

@@ -35,7 +35,7 @@ function ArticleRow({ article }: { article: Article }) {
           <IconTile icon={BoxIcon} />
         )
       }
-      badge={<Badge tone="neutral" label={UNIT_LABELS[article.unit]} />}
+      accessory={<Badge tone="neutral" label={UNIT_LABELS[article.unit]} />}
       onPress={isAdmin ? openForm : undefined}
     />
   );

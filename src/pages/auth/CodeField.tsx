@@ -56,7 +56,6 @@ export function CodeField({ code, error, onChange }: Props) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           style={[StyleSheet.absoluteFill, styles.input]}
@@ -76,6 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.icon,
     borderWidth: 1.5,
   },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. This also hides the caret,
+  // which `caretHidden` would do at the cost of Android's Paste menu.
   input: { color: 'transparent', opacity: 0.02 },
 });

@@ -12,13 +12,13 @@ import { ShieldTickIcon, SmsIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
+import { MAX_EMAIL_LENGTH } from '../../domain/limits';
+import { EMAIL_PATTERN } from '../../domain/schemas';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { requestSignInCode } from '../../redux/signIn';
 import type { ScreenProps } from '../../routes/params';
 import { SignInHero } from './SignInHero';
 import { SIGN_IN_MESSAGES } from './signInMessages';
-
-const MAX_EMAIL_LENGTH = 254;
 
 const formSchema = object({
   email: string()
@@ -26,7 +26,7 @@ const formSchema = object({
     .lowercase()
     .required('Enter your email address')
     .max(MAX_EMAIL_LENGTH, SIGN_IN_MESSAGES.invalidEmail)
-    .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
+    .matches(EMAIL_PATTERN, {
       message: SIGN_IN_MESSAGES.invalidEmail,
       excludeEmptyString: true,
     }),

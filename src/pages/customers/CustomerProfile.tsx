@@ -1,18 +1,14 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card, RowCard } from '../../components/Card';
-import { showErrorToast } from '../../components/feedback';
 import { CallIcon, ReceiptItemIcon, SmsIcon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { openLink } from '../../components/openLink';
+import { createCallUrl, createMailUrl } from '../../domain/contactLinks';
 import type { Customer } from '../../domain/entities';
-import { createCallUrl, createMailUrl } from './contactLinks';
-
-function openLink(url: string, failureTitle: string): void {
-  Linking.openURL(url).catch(() => showErrorToast(failureTitle));
-}
 
 export function CustomerProfile({ customer }: { customer: Customer }) {
   const { name, contactName, phone, email, billingRef, notes } = customer;

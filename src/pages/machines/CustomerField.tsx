@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { BuildingsIcon } from '../../components/icons';
 import { PickerField } from '../../components/PickerField';
@@ -25,10 +24,7 @@ export function CustomerField({ customerId, error, onChange }: Props) {
         value={customer?.name ?? null}
         placeholder="Not chosen"
         error={error}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <CustomerPickerSheet

@@ -55,7 +55,7 @@ function EarlierVisitRow({ report }: { report: ReportSummary }) {
       title={formatDate(report.occurredAt)}
       subtitle={taskNames}
       leading={<IconTile icon={ShieldTickIcon} tone="success" />}
-      badge={report.isCorrected && <Badge tone="neutral" label="Corrected" />}
+      accessory={report.isCorrected && <Badge tone="neutral" label="Corrected" />}
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
     />
   );

@@ -29,7 +29,7 @@ export function MachineRow({ machine, currentTime, isCustomerShown = true }: Pro
       subtitle={joinDetails(machine.qrCode, isCustomerShown && machine.customerName)}
       subtitleLineCount={1}
       leading={<IconTile icon={ShopIcon} tone={machine.isRemoved ? 'neutral' : 'accent'} />}
-      badge={<Badge {...describeService(machine, currentTime)} />}
+      accessory={<Badge {...describeService(machine, currentTime)} />}
       onPress={() => navigation.navigate('MachineDetail', { machineId: machine.id })}
     />
   );

@@ -23,7 +23,7 @@ export function RecoveryScreen({ icon, title, message, dataNotice, actions }: Pr
     <Screen header={<View style={{ height: topInset }} />} footer={actions}>
       <View role="alert" style={styles.explanation}>
         <IconTile icon={icon} tone="danger" size={84} />
-        <AppText variant="title" role="heading" style={styles.title}>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </AppText>
         <AppText tone="neutral" style={styles.message}>

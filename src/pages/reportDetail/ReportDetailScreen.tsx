@@ -13,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Sheet } from '../../components/Sheet';
-import { SyncStateRow } from '../../components/SyncStateRow';
 import { useUserAction } from '../../components/useUserAction';
 import { startCorrection } from '../../db/drafts';
 import { useUserStorage } from '../../redux/hooks';
@@ -21,6 +20,7 @@ import { useReadReportQuery } from '../../redux/reportQueries';
 import type { ScreenProps } from '../../routes/params';
 import { SealCard } from './SealCard';
 import { SignatureCard } from './SignatureCard';
+import { SyncStateRow } from './SyncStateRow';
 
 const MISSING_TEXT = {
   title: "This report isn't on this phone",

@@ -25,10 +25,11 @@ interface Props {
   draft: Draft;
   employeeSignature: Signature;
   onLeave: () => void;
+  onSealed: () => void;
 }
 
 /** The customer holds the phone here, so every exit asks first. */
-export function CustomerStep({ draft, employeeSignature, onLeave }: Props) {
+export function CustomerStep({ draft, employeeSignature, onLeave, onSealed }: Props) {
   const storage = useUserStorage();
   const signature = useSignature();
   const { runAction } = useUserAction();
@@ -36,7 +37,10 @@ export function CustomerStep({ draft, employeeSignature, onLeave }: Props) {
   const [openSheet, setOpenSheet] = useState<'leave' | 'clear' | null>(null);
   const { scrollRef, isSubmitting, submit, getError, clearError } = useSignatureSubmit(
     "Couldn't seal the report",
-    () => sealReport(storage, draft.id, { signerName, pngDataUrl: signature.pngDataUrl }),
+    () =>
+      sealReport(storage, draft.id, { signerName, pngDataUrl: signature.pngDataUrl }).then(
+        onSealed,
+      ),
   );
   const confirmLeaving = () => setOpenSheet('leave');
   const closeSheet = () => setOpenSheet(null);
@@ -75,7 +79,7 @@ export function CustomerStep({ draft, employeeSignature, onLeave }: Props) {
           title={`Signed by ${employeeSignature.signerName}`}
           subtitle={formatDateTime(employeeSignature.signedAt)}
           leading={<IconTile icon={TickCircleIcon} tone="success" />}
-          trailing={
+          accessory={
             <Button
               variant="link"
               label="Clear"

@@ -28,7 +28,7 @@ export function SignatureField({ signature, accessibilityLabel, statement, error
               <AppText
                 variant="caption"
                 color={LIGHT_PALETTE.secondaryText}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.1}
               >
                 Sign here with your finger
               </AppText>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
+import { Keyboard } from 'react-native';
 
 import { setNotes, setTaskNote } from '../../db/draftEdits';
 import { readDraft } from '../../db/drafts';
@@ -53,9 +54,7 @@ it('acceptance check 6: seals the report, which becomes the last service and res
   });
 
   await signAndFinish();
-  await pressControl('Done');
 
-  expect(await screen.findAllByRole('button', { name: /Scan a machine/ })).not.toHaveLength(0);
   const { content } = await readReport(app.storage, app.seeded);
   expect(Date.parse(content.sealedAt)).toBeGreaterThanOrEqual(Date.parse(content.startedAt));
   await app.navigate('MachineDetail', { machineId: content.machineId });
@@ -89,6 +88,14 @@ it('takes at most 10 taps from scan to sealed for a routine refill', async () =>
 
   expect(await screen.findByText('Report sealed')).toBeOnTheScreen();
   expect(tapCount).toBeLessThanOrEqual(10);
+});
+
+it('returns to Home on Finish, which lists the report as pending', async () => {
+  await openEmployeeStep();
+
+  await signAndFinish();
+
+  expect(await screen.findByRole('button', { name: /Pending/ })).toBeOnTheScreen();
 });
 
 describe('the pad', () => {
@@ -194,6 +201,16 @@ describe('the customer', () => {
     await pressControl('Finish');
 
     expect(await screen.findByText('Report sealed')).toBeOnTheScreen();
+  });
+
+  it('gets a sheet that the keyboard does not cover', async () => {
+    await openCustomerStep();
+    await enterText('Name', 'Site contact');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl('Customer away? Sign later');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   it('can sign later, from Home', async () => {

@@ -1,28 +1,31 @@
+import { showSuccessToast } from '../../components/feedback';
 import { RecordFallbackScreen } from '../../components/RecordFallbackScreen';
-import { useReadDraftOrReportQuery } from '../../redux/reportQueries';
+import { useReadDraftQuery } from '../../redux/reportQueries';
 import type { ScreenProps } from '../../routes/params';
 import { CustomerStep } from './CustomerStep';
 import { EmployeeStep } from './EmployeeStep';
-import { SealedStep } from './SealedStep';
 
 export function SigningScreen({ route, navigation }: ScreenProps<'Signing'>) {
   const { reportId } = route.params;
-  const query = useReadDraftOrReportQuery(reportId);
-  const report = query.currentData;
+  const query = useReadDraftQuery(reportId);
+  const draft = query.currentData;
   const openHome = () => navigation.popTo('Main', { screen: 'Home' });
 
-  if (!report) return <RecordFallbackScreen recordName="Report" result={query} />;
-  if ('content' in report) return <SealedStep report={report} onDone={openHome} />;
-  if (report.employeeSignature) {
+  if (!draft) return <RecordFallbackScreen recordName="Report" result={query} />;
+  if (!draft.employeeSignature) {
     return (
-      <CustomerStep
-        draft={report}
-        employeeSignature={report.employeeSignature}
-        onLeave={openHome}
-      />
+      <EmployeeStep draft={draft} onEdit={() => navigation.popTo('ReportEditor', { reportId })} />
     );
   }
   return (
-    <EmployeeStep draft={report} onEdit={() => navigation.popTo('ReportEditor', { reportId })} />
+    <CustomerStep
+      draft={draft}
+      employeeSignature={draft.employeeSignature}
+      onLeave={openHome}
+      onSealed={() => {
+        showSuccessToast('Report sealed', `Please hand the phone back to ${draft.technicianName}.`);
+        openHome();
+      }}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { openLink } from '../../components/openLink';
 import { Sheet } from '../../components/Sheet';
+import { createCallUrl, createMailUrl } from '../../domain/contactLinks';
 import { useCurrentUser } from '../../redux/hooks';
 
 interface Props {
@@ -16,8 +17,8 @@ interface Props {
 /** Returns a link when the whole of `contact` is a web address, an email address or a phone number. */
 function getContactUrl(contact: string): string | null {
   if (/^https:\/\/\S+$/.test(contact)) return contact;
-  if (/^[\w.+-]+@[\w.-]+$/.test(contact)) return `mailto:${contact}`;
-  if (/^\+?[\d ()-]{6,}$/.test(contact)) return `tel:${contact.replace(/[ ()-]/g, '')}`;
+  if (/^[\w.+-]+@[\w.-]+$/.test(contact)) return createMailUrl(contact);
+  if (/^\+?[\d ()-]{6,}$/.test(contact)) return createCallUrl(contact);
   return null;
 }
 

@@ -4,6 +4,7 @@ import { SmsIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { openLink } from '../../components/openLink';
 import { SectionHeader } from '../../components/SectionHeader';
+import { createMailUrl } from '../../domain/contactLinks';
 import type { Entitlement, SubscriptionStatus } from '../../domain/entitlement';
 import { usePalette } from '../../theme';
 
@@ -16,7 +17,6 @@ interface Props {
 export function OwnerCard({ entitlement: { ownerName, ownerEmail }, status }: Props) {
   const accentColor = usePalette().tones.accent.foreground;
   const request = status === 'neverSubscribed' ? 'subscribe' : 'renew';
-  const mailUrl = `mailto:${encodeURIComponent(ownerEmail).replace('%40', '@')}`;
   return (
     <>
       <SectionHeader
@@ -28,7 +28,7 @@ export function OwnerCard({ entitlement: { ownerName, ownerEmail }, status }: Pr
           title={ownerName}
           subtitle={ownerEmail}
           trailing={<SmsIcon size={22} color={accentColor} />}
-          onPress={() => openLink(mailUrl)}
+          onPress={() => openLink(createMailUrl(ownerEmail))}
         />
       </RowCard>
     </>

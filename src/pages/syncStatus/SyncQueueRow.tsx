@@ -53,7 +53,7 @@ export function SyncQueueRow({ item, onDiscard }: Props) {
           item.fileCount > 0 && `${item.uploadedFileCount} of ${item.fileCount} files sent`,
         )}
         leading={<IconTile icon={icon} tone={tone} />}
-        badge={<Badge tone={tone} label={hasFailed ? 'Not sent' : 'Waiting'} />}
+        accessory={<Badge tone={tone} label={hasFailed ? 'Not sent' : 'Waiting'} />}
         onPress={item.entity === 'report' ? openReport : undefined}
       />
       {hasFailed && (

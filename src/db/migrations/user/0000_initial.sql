@@ -81,6 +81,12 @@ CREATE TABLE `reports` (
 CREATE INDEX `reports_by_machine` ON `reports` (`machine_id`,`effective_at`,`sealed_at`,`id`);--> statement-breakpoint
 CREATE INDEX `reports_by_technician` ON `reports` (`technician_id`,`sealed_at`);--> statement-breakpoint
 CREATE INDEX `reports_by_corrected_report` ON `reports` (`corrects_report_id`) WHERE corrects_report_id is not null;--> statement-breakpoint
+CREATE TABLE `search_suffixes` (
+	`suffix` text NOT NULL,
+	`term` text NOT NULL,
+	PRIMARY KEY(`suffix`, `term`)
+);
+--> statement-breakpoint
 CREATE TABLE `search_terms` (
 	`scope` text NOT NULL,
 	`term` text NOT NULL,

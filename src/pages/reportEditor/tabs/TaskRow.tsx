@@ -105,10 +105,23 @@ export function TaskRow({ type }: { type: TaskType }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: 2 },
-  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 60 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    paddingRight: 2,
+  },
+  toggle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 60,
+  },
   emptyBox: { width: 23, height: 23, margin: 2.5, borderWidth: 1.5, borderRadius: 7 },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
   note: { paddingBottom: 14 },
   noteInput: { minHeight: 72 },
 });

@@ -1,14 +1,14 @@
-import type { SealedReport } from '../db/reports';
-import { retrySyncItem } from '../db/syncQueue';
-import { useSyncNow, useSyncStatus, useUserStorage } from '../redux/hooks';
-import { useReadSyncErrorReasonQuery } from '../redux/reportQueries';
-import type { SyncState } from '../redux/syncSlice';
-import { Button } from './Button';
-import { formatDateTime } from './format';
-import { CloudChangeIcon, CloudCrossIcon, CloudIcon, MobileIcon } from './icons';
-import { IconTile } from './IconTile';
-import { ListRow } from './ListRow';
-import { useUserAction } from './useUserAction';
+import { Button } from '../../components/Button';
+import { formatDateTime } from '../../components/format';
+import { CloudChangeIcon, CloudCrossIcon, CloudIcon, MobileIcon } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { useUserAction } from '../../components/useUserAction';
+import type { SealedReport } from '../../db/reports';
+import { retrySyncItem } from '../../db/syncQueue';
+import { useSyncNow, useSyncStatus, useUserStorage } from '../../redux/hooks';
+import { useReadSyncErrorReasonQuery } from '../../redux/reportQueries';
+import type { SyncState } from '../../redux/syncSlice';
 
 function describeWait({ pauseReason, isConnected, phase }: SyncState): string {
   if (pauseReason === 'subscriptionRequired') return 'It syncs once cloud use is active.';
@@ -30,7 +30,7 @@ function SyncErrorRow({ reportId }: { reportId: string }) {
       title="Not sent"
       subtitle={reason}
       leading={<IconTile icon={CloudCrossIcon} tone="danger" />}
-      trailing={<Button variant="link" label="Retry" isBusy={isRunning} onPress={retrySync} />}
+      accessory={<Button variant="link" label="Retry" isBusy={isRunning} onPress={retrySync} />}
     />
   );
 }
