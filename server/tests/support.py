@@ -3,6 +3,7 @@
 import re
 import socketserver
 import threading
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -131,6 +132,21 @@ class Tenant:
     @property
     def id(self):
         return self.owner.user.org_id
+
+
+def run_concurrently(function, arguments):
+    with ThreadPoolExecutor(len(arguments)) as pool:
+        return list(pool.map(function, arguments))
+
+
+def alter_content(services, report, old_text, new_text):
+    execute_without_triggers(
+        services,
+        "UPDATE reports SET content = replace(content, :old_text, :new_text) WHERE id = :id",
+        id=report["id"],
+        old_text=old_text,
+        new_text=new_text,
+    )
 
 
 def find_audit_problems(services, org_id):

@@ -7,7 +7,7 @@ from fastapi import FastAPI
 
 from vendseal.body_limit import BodyLimitMiddleware
 from vendseal.clock import Clock, get_system_time
-from vendseal.database import POOL_SIZE
+from vendseal.database import MAX_REQUEST_SESSIONS, MAX_STREAM_SESSIONS
 from vendseal.error_handlers import add_error_handlers
 from vendseal.jobs import run_scheduler
 from vendseal.live.hub import LiveHub
@@ -18,9 +18,6 @@ from vendseal.routers import include_routers
 from vendseal.schemas import ErrorBody
 from vendseal.services import create_services
 from vendseal.settings import Settings
-
-# The rest of the pool serves authentication, media, streamed responses and jobs.
-MAX_REQUEST_SESSIONS = POOL_SIZE * 2 // 3
 
 
 @asynccontextmanager
@@ -51,6 +48,7 @@ def create_app(
     )
     app.state.services = create_services(settings, mailer, media_store, clock)
     app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
+    app.state.stream_semaphore = asyncio.Semaphore(MAX_STREAM_SESSIONS)
     app.state.live_hub = LiveHub(settings.database_url)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)

@@ -1,14 +1,15 @@
 """What customers, articles and machines have in common: versioned rows that sync both ways."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Self, TypeVar
+from typing import Self, TypeVar, cast
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vendseal.audit.models import AuditEntity
-from vendseal.database import Base
+from vendseal.database import IDS, Base
 from vendseal.errors import ForbiddenError
 from vendseal.organizations.writer import OrganizationWriter
 from vendseal.schemas import Timestamp, WireModel
@@ -54,8 +55,22 @@ def get_field_values(schema: type[WireModel], fields: WireModel) -> dict[str, ob
     return {name: getattr(fields, name) for name in schema.model_fields}
 
 
+def preload_rows(writer: OrganizationWriter, model: type[Row], row_ids: Sequence[UUID]) -> None:
+    """Load `row_ids` in one query, so that `load_row` needs none for them."""
+    rows = writer.session.scalars(select(model).where(model.id == IDS), {"ids": row_ids})
+    writer.row_cache |= {(model, row_id): None for row_id in row_ids}
+    writer.row_cache |= {(model, row.id): row for row in rows}
+
+
+def load_row(writer: OrganizationWriter, model: type[Row], row_id: UUID) -> Row | None:
+    """Return the row of any organization. `find_row` returns only the writer's own."""
+    if (model, row_id) not in writer.row_cache:
+        writer.row_cache[model, row_id] = writer.session.get(model, row_id)
+    return cast(Row | None, writer.row_cache[model, row_id])
+
+
 def find_row(writer: OrganizationWriter, model: type[Row], row_id: UUID) -> Row | None:
-    row = writer.session.get(model, row_id)
+    row = load_row(writer, model, row_id)
     return row if row and row.org_id == writer.org_id else None
 
 
@@ -65,11 +80,12 @@ def store_row(
     """Create or overwrite the row `version.id`, stamp it for pulls and audit the change."""
     # The cap keeps a device with a fast clock from winning every later conflict.
     updated_at = min(version.updated_at, writer.now)
-    row = writer.session.get(model, version.id)
+    row = load_row(writer, model, version.id)
     if row is None:
         action = "created"
         row = model(id=version.id, org_id=writer.org_id, created_at=version.created_at)
         writer.session.add(row)
+        writer.row_cache[model, row.id] = row
     elif row.org_id == writer.org_id:
         action = "deleted" if values.get("deleted_at") else "updated"
         updated_at = max(updated_at, row.updated_at + VERSION_STEP)

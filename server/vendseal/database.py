@@ -6,10 +6,25 @@ from typing import Any, ClassVar, cast
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    create_engine,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Session
 
-POOL_SIZE = 15
+MAX_REQUEST_SESSIONS = 10
+MAX_STREAM_SESSIONS = 4
+# The other connections serve authentication, media and jobs, which hold one only briefly.
+POOL_SIZE = MAX_REQUEST_SESSIONS + MAX_STREAM_SESSIONS + 5
 # The TCP settings let each side notice that the other's host is gone, so that no request waits
 # forever and no organization stays locked.
 CONNECTION_PARAMETERS: dict[str, Any] = {
@@ -18,6 +33,10 @@ CONNECTION_PARAMETERS: dict[str, Any] = {
     "tcp_user_timeout": 30_000,
     "options": "-c timezone=UTC -c tcp_keepalives_idle=10 -c tcp_user_timeout=30000",
 }
+
+# Bind parameters for statements that are built once. `column == IDS` matches any of "ids".
+IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
+ORG_ID = bindparam("org_id", type_=Uuid)
 
 
 class Base(DeclarativeBase):

@@ -62,7 +62,8 @@ def check_year(value: datetime) -> datetime:
 
 
 def normalize_timestamp(value: datetime) -> datetime:
-    return truncate_to_milliseconds(check_year(value).astimezone(UTC))
+    # The offset can move a time into another year, and the stored time must be valid too.
+    return truncate_to_milliseconds(check_year(check_year(value).astimezone(UTC)))
 
 
 def reject_nul(value: str) -> str:

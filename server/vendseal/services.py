@@ -25,6 +25,10 @@ class Services:
     def open_session(self) -> Session:
         return Session(self.engine, expire_on_commit=False)
 
+    def open_snapshot(self) -> Session:
+        """Return a session whose queries all see the same state of the database."""
+        return Session(self.engine.execution_options(isolation_level="REPEATABLE READ"))
+
     @contextmanager
     def open_transaction(self) -> Iterator[Session]:
         """Yield a session that commits unless the block raises."""

@@ -1,8 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from sqlalchemy import select
 
+from tests.support import run_concurrently
 from vendseal.auth import rate_limits
 from vendseal.auth.models import LoginEvent, LoginOutcome, SignInCode
 from vendseal.auth.pruning import prune_expired_rows
@@ -113,8 +112,7 @@ def test_reused_login_event_id_does_not_hide_an_attempt(client, session, email, 
 
 
 def test_code_works_once_under_concurrent_tries(client, email, code):
-    with ThreadPoolExecutor(4) as pool:
-        statuses = pool.map(lambda _: verify_code(client, email, code).status_code, range(4))
+    statuses = run_concurrently(lambda _: verify_code(client, email, code).status_code, range(4))
 
     assert sorted(statuses) == [200, 401, 401, 401]
 
@@ -130,10 +128,7 @@ def test_code_lasts_10_minutes(client, clock, email, code, seconds, expected_sta
 def test_code_is_void_after_5_concurrent_wrong_tries(
     client, email, code, try_count, expected_status
 ):
-    with ThreadPoolExecutor(try_count) as pool:
-        list(
-            pool.map(lambda _: verify_code(client, email, make_wrong_code(code)), range(try_count))
-        )
+    run_concurrently(lambda _: verify_code(client, email, make_wrong_code(code)), range(try_count))
 
     assert verify_code(client, email, code).status_code == expected_status
 

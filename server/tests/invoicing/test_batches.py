@@ -1,6 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
 from tests.invoicing.support import DECEMBER, NOVEMBER, OCTOBER, URL, Invoicing
+from tests.support import run_concurrently
 from vendseal.invoicing import service
 from vendseal.invoicing.files import render_files
 
@@ -81,8 +80,7 @@ def test_two_admins_at_once_create_one_batch(admin, owner, refill):
     refill("2026-11-03", 1)
     clients = [Invoicing(admin), Invoicing(owner)] * 4
 
-    with ThreadPoolExecutor(len(clients)) as executor:
-        responses = list(executor.map(lambda client: client.request_batch(NOVEMBER), clients))
+    responses = run_concurrently(lambda client: client.request_batch(NOVEMBER), clients)
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 7
 

@@ -1,19 +1,11 @@
 import pytest
-from sqlalchemy import func, text, update
 
-from vendseal.reports.models import Report
+from tests.support import alter_content
 from vendseal_dev.push_rows import make_customer, make_photo, make_signature
 
 
 def get_detail(admin, report):
     return admin.office.get(f"/api/office/reports/{report['id']}").json()
-
-
-def alter_content(session, report, old_text, new_text):
-    session.execute(text("SET LOCAL session_replication_role = replica"))
-    content = func.replace(Report.content, old_text, new_text)
-    session.execute(update(Report).where(Report.id == report["id"]).values(content=content))
-    session.commit()
 
 
 def test_detail_has_the_sealed_content_and_the_receive_time(admin, technician, machine, clock):
@@ -82,21 +74,28 @@ def test_original_and_correction_link_to_each_other(admin, technician, machine):
     assert get_detail(admin, correction)["originalId"] == original["id"]
 
 
-def test_altered_content_fails_the_hash_check(session, admin, technician, machine):
+def test_altered_content_fails_the_hash_check(services, admin, technician, machine):
     report = technician.store_report(machine)
-    alter_content(session, report, "Canteen", "Lobby")
+    alter_content(services, report, "Canteen", "Lobby")
 
     assert get_detail(admin, report)["status"]["isHashValid"] is False
 
 
-def test_unreadable_content_is_reported_as_altered(session, admin, technician, machine):
+def test_unreadable_content_is_reported_as_altered(services, admin, technician, machine):
     report = technician.store_report(machine)
-    alter_content(session, report, "{", "")
+    alter_content(services, report, "{", "")
 
     [item] = admin.office.get("/api/office/reports").json()["items"]
 
     assert item["status"]["isHashValid"] is False
     assert "altered" in get_detail(admin, report)["message"]
+
+
+def test_pdf_of_unreadable_content_is_refused(services, admin, technician, machine):
+    report = technician.store_report(machine)
+    alter_content(services, report, "{", "")
+
+    assert admin.office.get(f"/api/office/reports/{report['id']}/pdf").status_code == 409
 
 
 def test_pdf_is_a_download(admin, technician, machine):

@@ -5,6 +5,7 @@ from datetime import datetime
 import openpyxl
 import pytest
 
+from tests.support import alter_content
 from vendseal_dev.push_rows import make_line, make_task
 
 
@@ -49,6 +50,18 @@ def test_corrected_report_is_marked(admin, technician, machine):
     marks = {row["Report ID"]: row["Replaced by a correction"] for row in read_csv(admin)}
 
     assert marks == {original["id"]: "Yes", correction["id"]: "No"}
+
+
+@pytest.mark.parametrize("rows", ["reports", "lines"])
+def test_altered_report_is_marked(services, admin, technician, machine, article, rows):
+    intact, altered = (
+        technician.store_report(machine, restockLines=[make_line(article)]) for _ in range(2)
+    )
+    alter_content(services, altered, "{", "")
+
+    marks = {row["Report ID"]: row["Altered after sealing"] for row in read_csv(admin, rows=rows)}
+
+    assert marks == {intact["id"]: "No", altered["id"]: "Yes"}
 
 
 @pytest.mark.parametrize(

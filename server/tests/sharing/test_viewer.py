@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from fastapi.routing import iter_route_contexts
 
+from tests.pdf.reading import read_text
 from vendseal.organizations.writer import write_organization
 from vendseal.subscriptions.service import grant_subscription, revoke_subscription
 from vendseal_dev.push_rows import make_customer, make_machine, make_photo, make_task
@@ -151,6 +152,16 @@ def test_correction_outside_the_link_is_flagged_but_not_linked(technician, machi
     detail = link.get(f"/api/shared/reports/{report['id']}").json()
 
     assert (detail["status"]["isCorrected"], detail["correctionId"]) == (True, None)
+
+
+def test_pdf_omits_the_time_of_a_correction_outside_the_link(technician, machine, report, link):
+    sealed_at = "2027-01-08T08:00:00.000Z"
+    technician.store_report(machine, correctsReportId=report["id"], sealedAt=sealed_at)
+
+    text = read_text(link.get(f"/api/shared/reports/{report['id']}/pdf").content)
+
+    assert "has been corrected" in text
+    assert "Jan 8" not in text
 
 
 def test_secret_opens_no_office_route(link, report):

@@ -1,9 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 
-from tests.support import START_TIME
+from tests.support import START_TIME, run_concurrently
 from vendseal.organizations.writer import write_organization
 from vendseal.subscriptions.reminders import send_reminders
 from vendseal.subscriptions.service import grant_subscription
@@ -49,8 +48,7 @@ def test_one_more_mail_at_expiry(run_job_after):
 def test_concurrent_workers_send_one_mail(clock, run_job_after):
     clock.advance(days=3)
 
-    with ThreadPoolExecutor(4) as pool:
-        list(pool.map(lambda _: run_job_after(), range(4)))
+    run_concurrently(lambda _: run_job_after(), range(4))
 
     assert run_job_after() == [EXPIRING]
 

@@ -1,12 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
-from tests.support import find_audit_problems
+from tests.support import find_audit_problems, run_concurrently
 from vendseal_dev.push_rows import make_machine, make_report
-
-
-def run_concurrently(function, arguments):
-    with ThreadPoolExecutor(len(arguments)) as pool:
-        return list(pool.map(function, arguments))
 
 
 def test_concurrent_identical_pushes_store_a_report_once(technician, machine):

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import text
 
+from tests.support import alter_content
 from vendseal.catalog import RowVersion
 from vendseal.customers.schemas import CustomerFields
 from vendseal.customers.service import save_customer
@@ -146,3 +147,10 @@ def test_invalid_cursor_is_refused_by_field(technician, since):
     response = technician.get("/sync/pull", params={"since": since})
 
     assert (response.status_code, response.json()["field"]) == (422, "since")
+
+
+def test_altered_report_is_left_out(services, technician, machine):
+    intact, altered = (technician.store_report(machine) for _ in range(2))
+    alter_content(services, altered, "{", "")
+
+    assert [row["content"] for row in technician.pull()["reports"]] == [intact]

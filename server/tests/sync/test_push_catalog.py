@@ -191,3 +191,17 @@ def test_pushed_last_report_ids_are_ignored(admin, customer):
     result = admin.push_one(machine=make_machine(customer, lastServiceReportId=make_id()))
 
     assert result["storedRow"]["lastServiceReportId"] is None
+
+
+def test_time_whose_offset_leaves_the_year_range_fails_only_its_row(admin):
+    invalid = make_customer(createdAt="0002-01-01T00:00:00+01:00")
+
+    results = admin.push(customers=[invalid, make_customer()])
+
+    assert [result["status"] for result in results] == [422, 200]
+
+
+def test_row_that_occurs_twice_in_one_push_is_stored_once(admin):
+    results = admin.push(customers=[make_customer()] * 2)
+
+    assert [result["code"] for result in results] == ["applied", "unchanged"]

@@ -2,6 +2,8 @@ import secrets
 
 import pytest
 
+from tests.support import run_concurrently
+
 URL = "/api/office/team/members"
 
 
@@ -31,6 +33,15 @@ def test_email_in_use_is_refused_in_any_case(admin, technician):
     response = admin.office.post(URL, json=make_member(email=f" {technician.user.email.upper()} "))
 
     assert (response.status_code, response.json()["field"]) == (409, "email")
+
+
+def test_email_that_organizations_add_at_once_gets_one_account(create_tenant):
+    offices = [create_tenant().admin.office for _ in range(6)]
+    member = make_member()
+
+    responses = run_concurrently(lambda office: office.post(URL, json=member), offices)
+
+    assert sorted(response.status_code for response in responses) == [201] + [409] * 5
 
 
 @pytest.mark.parametrize("field", ["email", "displayName", "role"])

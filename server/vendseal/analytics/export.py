@@ -1,6 +1,6 @@
 """The CSV and XLSX export of each insight: its whole table, not only one page."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable
 from typing import Any, NamedTuple
 
 from fastapi.responses import StreamingResponse
@@ -25,7 +25,8 @@ from vendseal.exports.responses import ExportFormat, create_export_response
 from vendseal.exports.table import Column, Table
 from vendseal.reports.content import TaskType
 from vendseal.schemas import WireModel
-from vendseal.services import Services
+
+FETCH_SIZE = 1000
 
 
 def create_task_column(task_type: TaskType) -> Column[Activity]:
@@ -93,14 +94,6 @@ def describe_exports(scope: InsightScope) -> dict[InsightName, Export]:
     }
 
 
-def iterate_rows(
-    services: Services, statement: Statement, schema: type[WireModel]
-) -> Iterator[WireModel]:
-    with services.open_session() as session:
-        for row in session.execute(statement.execution_options(yield_per=1000)):
-            yield schema.model_validate(row)
-
-
 def create_visit_table(buckets: list[VisitBucket], scope: InsightScope) -> Table[VisitBucket]:
     columns: list[Column[VisitBucket]] = [
         Column(f"From ({scope.time_zone})", lambda row: row.first_day),
@@ -112,7 +105,6 @@ def create_visit_table(buckets: list[VisitBucket], scope: InsightScope) -> Table
 
 def export_insight_table(
     session: Session,
-    services: Services,
     name: InsightName,
     scope: InsightScope,
     export_format: ExportFormat,
@@ -124,7 +116,10 @@ def export_insight_table(
     else:
         export = describe_exports(scope)[name]
         statement = export.create_statement(scope)
-        rows = iterate_rows(services, statement, export.schema)
+        rows = map(
+            export.schema.model_validate,
+            session.execute(statement.execution_options(yield_per=FETCH_SIZE)),
+        )
         table = Table(export.title, export.columns, rows, scope.time_zone)
         counted_rows = statement.order_by(None).subquery()
         row_count = session.scalars(select(func.count()).select_from(counted_rows)).one()

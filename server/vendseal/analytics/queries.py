@@ -16,6 +16,7 @@ from vendseal.office.period import build_period_conditions, to_local_day
 from vendseal.office.report_filter import Conditions, ReportFilter, build_report_conditions
 from vendseal.organizations.models import User
 from vendseal.reports.content import TaskType
+from vendseal.reports.last_visits import IS_MACHINE_REMOVED
 from vendseal.reports.models import Report, RestockLine
 
 Statement = Select[*tuple[Any, ...]]
@@ -132,10 +133,6 @@ def select_restock_totals(scope: InsightScope) -> Statement:
 
 def select_unserviced_machines(scope: InsightScope) -> Statement:
     """Select the machines in operation as of today; the period does not apply."""
-    is_removed = exists().where(
-        Report.id == Machine.last_service_report_id,
-        Report.task_types.contains([TaskType.REMOVAL.value]),
-    )
     since_day = func.coalesce(
         to_local_day(Machine.last_service_at, scope.time_zone),
         Machine.installed_at,
@@ -145,7 +142,9 @@ def select_unserviced_machines(scope: InsightScope) -> Statement:
     statement = (
         select(*MACHINE_LABEL_COLUMNS, Machine.last_service_at, day_count)
         .join_from(Machine, Customer, Customer.id == Machine.customer_id)
-        .where(Machine.org_id == scope.org_id, Machine.merged_into_id.is_(None), ~is_removed)
+        .where(
+            Machine.org_id == scope.org_id, Machine.merged_into_id.is_(None), ~IS_MACHINE_REMOVED
+        )
         .order_by(day_count.desc(), Machine.qr_code, Machine.id)
     )
     if scope.query.customer_id:

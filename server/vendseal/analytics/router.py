@@ -18,7 +18,7 @@ from vendseal.analytics.schemas import (
 )
 from vendseal.analytics.visits import count_visits
 from vendseal.auth.dependencies import CurrentAdmin
-from vendseal.dependencies import ServicesDep, SessionDep
+from vendseal.dependencies import ServicesDep, SessionDep, StreamSessionDep
 from vendseal.exports.responses import ExportFormat
 from vendseal.office.paging import Page, fetch_page
 from vendseal.office.period import OrgTimeZone
@@ -83,10 +83,6 @@ def list_unserviced_machines(scope: Scope, session: SessionDep) -> Page[Unservic
 
 @router.get("/{name}/export.{extension}", response_class=Response)
 def export_insight(
-    name: InsightName,
-    extension: ExportFormat,
-    scope: Scope,
-    session: SessionDep,
-    services: ServicesDep,
+    name: InsightName, extension: ExportFormat, scope: Scope, session: StreamSessionDep
 ) -> Response:
-    return export_insight_table(session, services, name, scope, extension)
+    return export_insight_table(session, name, scope, extension)

@@ -19,7 +19,6 @@ from vendseal.invoicing.models import InvoiceBatch, InvoiceEntry, InvoiceFile
 from vendseal.machines.models import Machine
 from vendseal.organizations.models import Organization, User
 from vendseal.reports.models import Report
-from vendseal.services import Services
 from vendseal.sharing.models import ShareLink
 from vendseal.subscriptions.models import SubscriptionEvent
 
@@ -45,14 +44,12 @@ ARCHIVED_MODELS: dict[type[Base], tuple[str, ...]] = {
 }
 
 
-def iterate_table_entries(services: Services, org_id: UUID) -> Iterator[ZipEntry]:
-    """All tables come from one snapshot, so the audit trail covers exactly the archived rows."""
-    with services.open_session() as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        for model in ARCHIVED_MODELS:
-            lines = _iterate_lines(session, _select_rows(model, org_id))
-            yield ZipEntry(f"data/{model.__tablename__}.jsonl", lines)
-        yield from _iterate_invoice_files(session, org_id)
+def iterate_table_entries(session: Session, org_id: UUID) -> Iterator[ZipEntry]:
+    """`session` is a snapshot, so the audit trail covers exactly the archived rows."""
+    for model in ARCHIVED_MODELS:
+        lines = _iterate_lines(session, _select_rows(model, org_id))
+        yield ZipEntry(f"data/{model.__tablename__}.jsonl", lines)
+    yield from _iterate_invoice_files(session, org_id)
 
 
 def _iterate_invoice_files(session: Session, org_id: UUID) -> Iterator[ZipEntry]:

@@ -10,10 +10,11 @@ from sqlalchemy import Enum, Select, Text, Uuid, cast, exists, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from vendseal.all_models import Base
 from vendseal.audit.chain import ChainLink
 from vendseal.audit.findings import AuditProblem, ProblemKind
 from vendseal.audit.models import AuditEntity, AuditEntry
-from vendseal.database import Base
+from vendseal.database import IDS
 from vendseal.hashing import hash_text, serialize_canonical
 from vendseal.reports.content import ReportContent
 from vendseal.reports.corrections import find_outdated_marks, load_versions
@@ -23,11 +24,13 @@ from vendseal.reports.document import (
     derive_report_columns,
 )
 from vendseal.reports.models import Report, RestockLine
-from vendseal.reports.references import IDS
 
 
 def select_with_text_ids(model: type[Base]) -> Select[*tuple[Any, ...]]:
-    """Select every column, with ids and enums as the strings that report content has."""
+    """Select every column, with ids and enums as the strings that report content has.
+
+    A foreign key column has a type only once its target is imported, which `all_models` ensures.
+    """
 
     def convert(column: Any) -> Any:
         if isinstance(column.type, ARRAY):

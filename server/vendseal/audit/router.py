@@ -9,9 +9,9 @@ from vendseal.audit.findings import AuditProblem, AuditProgress
 from vendseal.audit.models import AuditEntry
 from vendseal.audit.record_names import REPORT_NAME, describe_problem, format_recorded_name
 from vendseal.audit.schemas import AuditItem, AuditQuery, VerificationResult, VerificationUpdate
-from vendseal.audit.verification import verify_audit
+from vendseal.audit.verification import verify_snapshot
 from vendseal.auth.dependencies import CurrentAdmin
-from vendseal.dependencies import ServicesDep, SessionDep
+from vendseal.dependencies import ServicesDep, SessionDep, StreamSessionDep
 from vendseal.office.paging import Page, fetch_page
 from vendseal.organizations.models import User
 from vendseal.reports.models import Report
@@ -54,13 +54,13 @@ def list_audit_entries(
 
 @router.post("/verification")
 def run_audit_verification(
-    admin: CurrentAdmin, services: ServicesDep
+    admin: CurrentAdmin, session: StreamSessionDep, services: ServicesDep
 ) -> Iterable[VerificationUpdate]:
     """Stream the progress as JSON Lines. A stream that ends without a `result` was interrupted."""
     progress = AuditProgress(checked=0, total=0)
     problems: list[AuditProblem] = []
     problem_count = 0
-    for item in verify_audit(services, admin.org_id):
+    for item in verify_snapshot(session, services, admin.org_id):
         if isinstance(item, AuditProgress):
             progress = item
             yield VerificationUpdate(checked=item.checked, total=item.total, result=None)
@@ -68,7 +68,6 @@ def run_audit_verification(
             problem_count += 1
             if problem_count <= MAX_FINDING_COUNT:
                 problems.append(item)
-    with services.open_session() as session:
-        findings = [describe_problem(session, admin.org_id, problem) for problem in problems]
+    findings = [describe_problem(session, admin.org_id, problem) for problem in problems]
     result = VerificationResult(problem_count=problem_count, findings=findings)
     yield VerificationUpdate(checked=progress.checked, total=progress.total, result=result)

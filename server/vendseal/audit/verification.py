@@ -78,43 +78,49 @@ def check_files(services: Services, org_id: UUID, keys: Sequence[str]) -> Iterat
 
 
 def verify_audit(services: Services, org_id: UUID) -> Iterator[AuditProgress | AuditProblem]:
-    """Check the chain, the rows that it covers and every uploaded file, in one snapshot.
+    """Like `verify_snapshot`, in a session of its own."""
+    with services.open_snapshot() as session:
+        yield from verify_snapshot(session, services, org_id)
+
+
+def verify_snapshot(
+    session: Session, services: Services, org_id: UUID
+) -> Iterator[AuditProgress | AuditProblem]:
+    """Check the chain, the rows that it covers and every uploaded file.
 
     It takes no lock, so sync continues. The last item is a progress with `checked == total`.
     """
-    with services.open_session() as session:
-        session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        organization = session.get(Organization, org_id)
-        if organization is None:
-            raise NotFoundError(f"Organization {org_id} does not exist.")
-        total = sum(
-            session.scalars(select(func.count()).where(model.org_id == org_id)).one()
-            for model in (AuditEntry, MediaFile)
-        )
-        checked = 0
-        yield AuditProgress(checked, total)
+    organization = session.get(Organization, org_id)
+    if organization is None:
+        raise NotFoundError(f"Organization {org_id} does not exist.")
+    total = sum(
+        session.scalars(select(func.count()).where(model.org_id == org_id)).one()
+        for model in (AuditEntry, MediaFile)
+    )
+    checked = 0
+    yield AuditProgress(checked, total)
 
-        chain = ChainChecker(derive_chain_key(services.settings))
-        last_hashes: dict[str, dict[UUID, str]] = defaultdict(dict)
-        for entries in load_entry_chunks(session, org_id):
-            report_entries = []
-            for link, chain_value in entries:
-                yield from chain.check_entry(link, chain_value)
-                if link.entity == AuditEntity.REPORT:
-                    report_entries.append((link, chain_value))
-                else:
-                    last_hashes[link.entity][link.entity_id] = link.content_hash
-            yield from check_reports(session, report_entries)
-            checked += len(entries)
-            yield AuditProgress(checked, total)
-        yield from chain.check_head(organization)
-        yield from find_unaudited_reports(session, org_id)
-        yield from check_correction_marks(session, org_id)
-        yield from check_current_state(session, org_id, last_hashes)
-
-        file_keys = select(MediaFile.key).where(MediaFile.org_id == org_id)
-        for keys in session.scalars(file_keys.execution_options(yield_per=CHUNK_SIZE)).partitions():
-            yield from check_files(services, org_id, keys)
-            checked += len(keys)
-            yield AuditProgress(checked, total)
+    chain = ChainChecker(derive_chain_key(services.settings))
+    last_hashes: dict[str, dict[UUID, str]] = defaultdict(dict)
+    for entries in load_entry_chunks(session, org_id):
+        report_entries = []
+        for link, chain_value in entries:
+            yield from chain.check_entry(link, chain_value)
+            if link.entity == AuditEntity.REPORT:
+                report_entries.append((link, chain_value))
+            else:
+                last_hashes[link.entity][link.entity_id] = link.content_hash
+        yield from check_reports(session, report_entries)
+        checked += len(entries)
         yield AuditProgress(checked, total)
+    yield from chain.check_head(organization)
+    yield from find_unaudited_reports(session, org_id)
+    yield from check_correction_marks(session, org_id)
+    yield from check_current_state(session, org_id, last_hashes)
+
+    file_keys = select(MediaFile.key).where(MediaFile.org_id == org_id)
+    for keys in session.scalars(file_keys.execution_options(yield_per=CHUNK_SIZE)).partitions():
+        yield from check_files(services, org_id, keys)
+        checked += len(keys)
+        yield AuditProgress(checked, total)
+    yield AuditProgress(checked, total)

@@ -27,8 +27,7 @@ def create_export_response(
 ) -> StreamingResponse:
     """Stream `table`, or refuse an XLSX whose `row_count` is past Excel's limit.
 
-    `table.rows` is read after the route has returned, so a generator that queries the database
-    must open its own session.
+    `table.rows` is read after the route has returned, so its queries need a `StreamSessionDep`.
     """
     if export_format == "xlsx":
         check_row_count(row_count)

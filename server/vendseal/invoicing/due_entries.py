@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from vendseal.invoicing.models import InvoiceBatch
 from vendseal.invoicing.schemas import EntryKind, InvoiceScope, SupportingReport
-from vendseal.invoicing.status import is_not_yet_invoiced, select_standing_charges
+from vendseal.invoicing.status import is_not_yet_invoiced, select_effective_charges
 from vendseal.office.period import build_period_conditions, get_day_start, to_local_day
 from vendseal.reports.models import Report
 
@@ -46,10 +46,10 @@ class DueEntries:
         charges = select(*columns, null().label("reversed_batch_id")).where(
             *self._conditions, is_not_yet_invoiced(self._org_id), self._is_due()
         )
-        standing = select_standing_charges(self._org_id)
+        effective = select_effective_charges(self._org_id)
         reversals = (
-            select(*columns, standing.c.batch_id.label("reversed_batch_id"))
-            .join(standing, standing.c.report_id == Report.id)
+            select(*columns, effective.c.batch_id.label("reversed_batch_id"))
+            .join(effective, effective.c.report_id == Report.id)
             .where(*self._conditions, Report.superseded_by_id.is_not(None))
         )
         rows = self._session.execute(reversals.union_all(charges).order_by("service_at", "id"))
@@ -75,8 +75,8 @@ class DueEntries:
         latest_ids = select(func.coalesce(Report.superseded_by_id, Report.id).label("id")).where(
             Report.org_id == self._org_id
         )
-        standing = select_standing_charges(self._org_id)
-        is_invoiced = exists().where(standing.c.report_id == Report.id)
+        effective = select_effective_charges(self._org_id)
+        is_invoiced = exists().where(effective.c.report_id == Report.id)
         return union(
             latest_ids.where(
                 *build_period_conditions(Report.service_at, self._scope, self._time_zone)

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from vendseal.articles.models import Article
 from vendseal.customers.models import Customer
+from vendseal.database import IDS
 from vendseal.invoicing.due_entries import DueEntry
 from vendseal.invoicing.schemas import (
     EntryKind,
@@ -20,7 +21,6 @@ from vendseal.invoicing.schemas import (
 )
 from vendseal.reports.content import TaskType
 from vendseal.reports.models import RestockLine
-from vendseal.reports.references import IDS
 from vendseal.text import fold_text
 
 # The unit is the one that was signed for, so an article whose unit changed has two lines.

@@ -24,7 +24,7 @@ def select_active_entries(org_id: UUID) -> Select[UUID, UUID, int, UUID | None]:
     )
 
 
-def select_standing_charges(org_id: UUID) -> Subquery:
+def select_effective_charges(org_id: UUID) -> Subquery:
     """Select the charges that are neither voided nor reversed. A report has at most one."""
     charge = select_active_entries(org_id).subquery()
     is_reversal = InvoiceEntry.reversed_batch_id.is_not(None)
@@ -37,8 +37,8 @@ def select_standing_charges(org_id: UUID) -> Subquery:
 
 
 def is_not_yet_invoiced(org_id: UUID) -> ColumnElement[bool]:
-    """Return the condition that a Report is a latest version without a standing charge."""
-    charges = select_standing_charges(org_id)
+    """Return the condition that a Report is a latest version without an effective charge."""
+    charges = select_effective_charges(org_id)
     return and_(
         Report.superseded_by_id.is_(None), ~exists().where(charges.c.report_id == Report.id)
     )
@@ -53,6 +53,6 @@ def find_invoice_batches(
     session: Session, org_id: UUID, report_ids: Collection[UUID]
 ) -> dict[UUID, BatchReference]:
     """Return the batch that bills each invoiced report of `report_ids`."""
-    charges = select_standing_charges(org_id)
+    charges = select_effective_charges(org_id)
     rows = session.execute(select(charges).where(charges.c.report_id.in_(report_ids)))
     return {row.report_id: BatchReference(id=row.batch_id, number=row.number) for row in rows}

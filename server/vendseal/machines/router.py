@@ -2,7 +2,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Session
 
 from vendseal.auth.dependencies import CurrentAdmin
@@ -27,8 +27,7 @@ from vendseal.office.write_lock import WriteLock
 from vendseal.organizations.models import Organization
 from vendseal.pdf.labels import LABELS_PER_SHEET, MachineLabel, render_label_sheets
 from vendseal.pdf.response import create_pdf_response
-from vendseal.reports.content import TaskType
-from vendseal.reports.models import Report
+from vendseal.reports.last_visits import IS_MACHINE_REMOVED
 from vendseal.schemas import Timestamp, WireModel
 
 router = APIRouter(prefix="/api/office/machines", tags=["machines"])
@@ -60,13 +59,13 @@ class MachineItem(MachineRow):
 def find_machines(
     session: Session, org_id: UUID, machine_filter: MachineFilter
 ) -> list[Row[*tuple[Any, ...]]]:
-    is_removed = func.coalesce(Report.task_types.contains([TaskType.REMOVAL.value]), False)
     statement = (
         select(
-            Machine.__table__, Customer.name.label("customer_name"), is_removed.label("is_removed")
+            Machine.__table__,
+            Customer.name.label("customer_name"),
+            IS_MACHINE_REMOVED.label("is_removed"),
         )
         .join(Customer, Customer.id == Machine.customer_id)
-        .outerjoin(Report, Report.id == Machine.last_service_report_id)
         .where(Machine.org_id == org_id, Machine.merged_into_id.is_(None))
     )
     if machine_filter.customer_id:

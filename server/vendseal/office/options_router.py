@@ -11,10 +11,10 @@ from vendseal.auth.dependencies import CurrentAdmin
 from vendseal.customers.models import Customer
 from vendseal.dependencies import SessionDep
 from vendseal.machines.models import Machine
+from vendseal.office.catalog import search_rows
 from vendseal.office.report_filter import SearchText
 from vendseal.organizations.models import User
 from vendseal.schemas import WireModel
-from vendseal.text import fold_text
 
 router = APIRouter(prefix="/api/office/options", tags=["office"])
 
@@ -64,10 +64,8 @@ def list_options(
         Option(id=option_id, label=label, detail=detail)
         for option_id, label, detail in session.execute(select_options(entity, admin.org_id))
     ]
-    texts = {option.id: fold_text(f"{option.label} {option.detail or ''}") for option in options}
-    words = fold_text(query.text).split()
-    matches = [option for option in options if all(word in texts[option.id] for word in words)]
+    matches = search_rows(options, query.text, lambda option: (option.label, option.detail))
     return OptionList(
-        options=sorted(matches, key=lambda option: texts[option.id])[:MAX_OPTION_COUNT],
+        options=matches[:MAX_OPTION_COUNT],
         selected=next((option for option in options if option.id == query.selected_id), None),
     )

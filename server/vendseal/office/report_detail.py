@@ -11,9 +11,7 @@ from vendseal.errors import ConflictError, NotFoundError
 from vendseal.media.service import create_media_response
 from vendseal.office.record_status import check_records
 from vendseal.office.report_filter import Conditions
-from vendseal.office.report_schemas import (
-    ReportDetail,
-)
+from vendseal.office.report_schemas import ReportDetail
 from vendseal.reports.content import ReportContent
 from vendseal.reports.models import Report
 from vendseal.reports.schemas import AuditProof

@@ -1,19 +1,19 @@
 """The CSV and XLSX export of a filtered set, with one row per report or per restock line."""
 
 from collections.abc import Iterator
-from datetime import date, datetime
+from datetime import date
 from typing import Any, NamedTuple
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import orjson
 from fastapi.responses import StreamingResponse
-from sqlalchemy import Select, func, literal, select
+from sqlalchemy import Row, func, literal, select
 from sqlalchemy.orm import Session
 
 from vendseal.exports.responses import create_export_response
 from vendseal.exports.table import Column, Table
 from vendseal.exports.xlsx_writer import MAX_ROW_COUNT
+from vendseal.hashing import hash_text
 from vendseal.office.report_filter import Conditions
 from vendseal.office.report_list import build_ordering
 from vendseal.office.report_schemas import ReportExportQuery
@@ -21,55 +21,69 @@ from vendseal.reports.models import Report
 from vendseal.services import Services
 
 FETCH_SIZE = 500
+SELECT_REPORTS = select(
+    Report.id,
+    Report.service_at,
+    Report.sealed_at,
+    Report.received_at,
+    Report.machine_code,
+    Report.location_label,
+    Report.customer_name,
+    Report.technician_name,
+    Report.line_count,
+    Report.superseded_by_id,
+    Report.content_hash,
+    Report.content,
+)
 
 
 class ExportRow(NamedTuple):
     """The documents stay parsed JSON: validating them again would double the export's time."""
 
+    report: Row[*tuple[Any, ...]]
+    # Both are empty for an altered report, whose content may not even be JSON.
     content: dict[str, Any]
     line: dict[str, Any]
-    content_hash: str
-    received_at: datetime
-    service_at: datetime
-    superseded_by_id: UUID | None
-
-
-def create_content_column(header: str, key: str, width: int = 24) -> Column[ExportRow]:
-    return Column(header, lambda row: row.content[key], width)
 
 
 def create_line_column(header: str, key: str, width: int = 14) -> Column[ExportRow]:
-    return Column(header, lambda row: row.line[key], width)
+    return Column(header, lambda row: row.line.get(key), width)
 
 
 def format_tasks(row: ExportRow) -> str:
-    names = [(task["type"].capitalize(), task["note"]) for task in row.content["tasks"]]
+    names = [(task["type"].capitalize(), task["note"]) for task in row.content.get("tasks", [])]
     return ", ".join(f"{name} ({note})" if note else name for name, note in names)
 
 
+def count_photos(row: ExportRow) -> int | None:
+    return len(row.content["photos"]) if row.content else None
+
+
+def get_customer_signer(row: ExportRow) -> str | None:
+    return row.content["signatures"][1]["signerName"] if row.content else None
+
+
 def get_expiry(row: ExportRow) -> date | None:
-    return date.fromisoformat(row.line["expiry"]) if row.line["expiry"] else None
+    return date.fromisoformat(row.line["expiry"]) if row.line.get("expiry") else None
 
 
 def build_columns(query: ReportExportQuery, time_zone: ZoneInfo) -> list[Column[ExportRow]]:
     visit_columns: list[Column[ExportRow]] = [
-        Column("Service day", lambda row: row.service_at.astimezone(time_zone).date(), 12),
-        Column(
-            f"Sealed ({time_zone})", lambda row: datetime.fromisoformat(row.content["sealedAt"])
-        ),
-        create_content_column("Machine code", "machineCode", 14),
-        create_content_column("Location", "locationLabel"),
-        create_content_column("Customer", "customerName"),
-        create_content_column("Technician", "technicianName"),
+        Column("Service day", lambda row: row.report.service_at.astimezone(time_zone).date(), 12),
+        Column(f"Sealed ({time_zone})", lambda row: row.report.sealed_at),
+        Column("Machine code", lambda row: row.report.machine_code, 14),
+        Column("Location", lambda row: row.report.location_label, 24),
+        Column("Customer", lambda row: row.report.customer_name, 24),
+        Column("Technician", lambda row: row.report.technician_name, 24),
     ]
     report_columns: list[Column[ExportRow]] = [
         Column("Tasks", format_tasks, 28),
-        Column("Restock lines", lambda row: len(row.content["restockLines"])),
-        Column("Photos", lambda row: len(row.content["photos"]), 8),
-        create_content_column("Notes", "notes", 40),
-        Column("Signed for customer by", lambda row: row.content["signatures"][1]["signerName"]),
-        Column(f"Received ({time_zone})", lambda row: row.received_at),
-        Column("Content hash", lambda row: row.content_hash, 66),
+        Column("Restock lines", lambda row: row.report.line_count),
+        Column("Photos", count_photos, 8),
+        Column("Notes", lambda row: row.content.get("notes"), 40),
+        Column("Signed for customer by", get_customer_signer),
+        Column(f"Received ({time_zone})", lambda row: row.report.received_at),
+        Column("Content hash", lambda row: row.report.content_hash, 66),
     ]
     line_columns: list[Column[ExportRow]] = [
         create_line_column("Article", "articleName", 28),
@@ -82,19 +96,23 @@ def build_columns(query: ReportExportQuery, time_zone: ZoneInfo) -> list[Column[
     return [
         *visit_columns,
         *(line_columns if query.rows == "lines" else report_columns),
-        Column("Replaced by a correction", lambda row: "Yes" if row.superseded_by_id else "No"),
-        create_content_column("Report ID", "id", 38),
+        Column(
+            "Replaced by a correction", lambda row: "Yes" if row.report.superseded_by_id else "No"
+        ),
+        Column("Altered after sealing", lambda row: "No" if row.content else "Yes"),
+        Column("Report ID", lambda row: str(row.report.id), 38),
     ]
 
 
 def iterate_rows(
-    services: Services, statement: Select[*tuple[Any, ...]], query: ReportExportQuery
+    session: Session, scope: Conditions, query: ReportExportQuery
 ) -> Iterator[ExportRow]:
-    with services.open_session() as session:
-        for text, *columns in session.execute(statement.execution_options(yield_per=FETCH_SIZE)):
-            content = orjson.loads(text)
-            for line in content["restockLines"] if query.rows == "lines" else [{}]:
-                yield ExportRow(content, line, *columns)
+    statement = SELECT_REPORTS.where(*scope).order_by(*build_ordering(query))
+    for report in session.execute(statement.execution_options(yield_per=FETCH_SIZE)):
+        is_intact = hash_text(report.content) == report.content_hash
+        content = orjson.loads(report.content) if is_intact else {}
+        for line in content["restockLines"] if is_intact and query.rows == "lines" else [{}]:
+            yield ExportRow(report, content, line)
 
 
 def count_rows(session: Session, scope: Conditions, query: ReportExportQuery) -> int:
@@ -106,21 +124,10 @@ def count_rows(session: Session, scope: Conditions, query: ReportExportQuery) ->
 
 
 def create_report_table(
-    services: Services, scope: Conditions, query: ReportExportQuery, time_zone: ZoneInfo
+    session: Session, scope: Conditions, query: ReportExportQuery, time_zone: ZoneInfo
 ) -> Table[ExportRow]:
-    statement = (
-        select(
-            Report.content,
-            Report.content_hash,
-            Report.received_at,
-            Report.service_at,
-            Report.superseded_by_id,
-        )
-        .where(*scope)
-        .order_by(*build_ordering(query))
-    )
     title = "Restock lines" if query.rows == "lines" else "Reports"
-    rows = iterate_rows(services, statement, query)
+    rows = iterate_rows(session, scope, query)
     return Table(title, build_columns(query, time_zone), rows, time_zone)
 
 
@@ -131,7 +138,7 @@ def export_report_rows(
     query: ReportExportQuery,
     time_zone: ZoneInfo,
 ) -> StreamingResponse:
-    table = create_report_table(services, scope, query, time_zone)
+    table = create_report_table(session, scope, query, time_zone)
     return create_export_response(
         table,
         query.format,

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 
 from vendseal.auth.dependencies import CurrentAdmin
-from vendseal.dependencies import ServicesDep, SessionDep
+from vendseal.dependencies import ServicesDep, SessionDep, StreamSessionDep
 from vendseal.invoicing.status import find_invoice_batches
 from vendseal.media.service import MediaKey
 from vendseal.office import report_detail
@@ -61,7 +61,7 @@ def export_reports(
     query: Annotated[ReportExportQuery, Query()],
     admin: CurrentAdmin,
     time_zone: OrgTimeZone,
-    session: SessionDep,
+    session: StreamSessionDep,
     services: ServicesDep,
 ) -> Response:
     conditions = build_report_conditions(admin.org_id, time_zone, query)
@@ -81,8 +81,7 @@ def get_report_detail(
 def download_report_pdf(
     report_id: UUID, scope: OrganizationScope, session: SessionDep, services: ServicesDep
 ) -> Response:
-    report = report_detail.get_report(session, scope, report_id)
-    return create_report_pdf_response(session, services.media_store, report)
+    return create_report_pdf_response(session, services.media_store, scope, report_id)
 
 
 @router.get("/{report_id}/media/{key}", response_class=Response)

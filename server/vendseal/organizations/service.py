@@ -1,6 +1,7 @@
 from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from vendseal.audit.models import AuditEntity
@@ -42,9 +43,7 @@ def create_organization(session: Session, services: Services, fields: NewOrganiz
 
 
 def create_user(writer: OrganizationWriter, fields: NewUser, is_owner: bool = False) -> User:
-    if find_user_by_email(writer.session, fields.email):
-        raise DuplicateEmailError(f"{fields.email} already has an account.", "email")
-    user = User(
+    statement = insert(User).values(
         # A user who is created again after a backup restore gets the same id, so the sealed
         # reports on their phone are still theirs.
         id=uuid5(writer.org_id, fields.email),
@@ -56,15 +55,23 @@ def create_user(writer: OrganizationWriter, fields: NewUser, is_owner: bool = Fa
         is_active=True,
         created_at=writer.now,
     )
-    writer.session.add(user)
+    # The organization's lock does not keep another organization from adding the same email.
+    user: User | None = writer.session.scalar(statement.on_conflict_do_nothing().returning(User))
+    if user is None:
+        raise DuplicateEmailError(f"{fields.email} already has an account.", "email")
     audit_user(writer, user, "created")
     return user
 
 
-def update_user(writer: OrganizationWriter, user_id: UUID, role: Role, is_active: bool) -> User:
+def update_user(
+    writer: OrganizationWriter, user_id: UUID, role: Role | None, is_active: bool | None
+) -> User:
+    """None keeps the user's current `role` or `is_active`."""
     user = writer.session.get(User, user_id, populate_existing=True)
     if user is None or user.org_id != writer.org_id:
-        raise NotFoundError(f"User {user_id} does not exist.")
+        raise NotFoundError("This person is not in your team.")
+    role = role or user.role
+    is_active = user.is_active if is_active is None else is_active
     if (user.role, user.is_active) == (role, is_active):
         return user
     if user.is_owner:

@@ -1,6 +1,7 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -33,6 +34,8 @@ class OrganizationWriter:
         self.org_id = organization.id
         self.actor_id = actor_id
         self.now = truncate_to_milliseconds(services.clock())
+        # Catalog rows by model and id, or None for an unused id. The lock keeps them current.
+        self.row_cache: dict[tuple[type, UUID], Any] = {}
         self._chain_key = derive_chain_key(services.settings)
         self._last_changed_at = organization.last_changed_at
         self._audit_sequence = organization.audit_sequence

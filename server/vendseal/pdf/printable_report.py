@@ -12,7 +12,7 @@ from vendseal.reports.schemas import AuditProof
 @dataclass(frozen=True)
 class ReportReference:
     id: str
-    # None when the report has not reached the server.
+    # None when the report has not reached the server or is outside the reader's share link.
     sealed_at: datetime | None
 
 

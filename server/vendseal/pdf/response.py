@@ -12,10 +12,11 @@ from vendseal.hashing import hash_text
 from vendseal.media.models import MediaFile
 from vendseal.media.service import has_matching_hash
 from vendseal.media.store import MediaStore
+from vendseal.office.report_detail import get_report, parse_content
+from vendseal.office.report_filter import Conditions
 from vendseal.organizations.models import Organization
 from vendseal.pdf.printable_report import PrintableReport, ReportReference, format_report_number
 from vendseal.pdf.service_report import render_service_report
-from vendseal.reports.content import ReportContent
 from vendseal.reports.models import Report
 from vendseal.reports.schemas import AuditProof
 
@@ -26,13 +27,14 @@ def create_pdf_response(pdf: bytes, file_stem: str) -> Response:
 
 
 def create_report_pdf_response(
-    session: Session, media_store: MediaStore, report: Report
+    session: Session, media_store: MediaStore, scope: Conditions, report_id: UUID
 ) -> Response:
-    """The caller has checked that its user may read `report`."""
+    """`scope` holds the conditions that limit what the caller may see."""
+    report = get_report(session, scope, report_id)
     organization = session.get_one(Organization, report.org_id)
     time_zone = ZoneInfo(organization.time_zone)
     printable_report = PrintableReport(
-        content=ReportContent.model_validate_json(report.content),
+        content=parse_content(report),
         content_hash=report.content_hash,
         has_matching_hash=hash_text(report.content) == report.content_hash,
         received_at=report.received_at,
@@ -42,8 +44,8 @@ def create_report_pdf_response(
         organization_name=organization.name,
         time_zone=time_zone,
         files=_read_uploaded_files(session, media_store, report),
-        corrected_report=_load_reference(session, report.org_id, report.corrects_report_id),
-        latest_version=_load_reference(session, report.org_id, report.superseded_by_id),
+        corrected_report=_load_reference(session, scope, report.corrects_report_id),
+        latest_version=_load_reference(session, scope, report.superseded_by_id),
     )
     day = report.sealed_at.astimezone(time_zone).date()
     file_stem = f"service-report-{day}-{format_report_number(str(report.id))}-{report.machine_code}"
@@ -65,11 +67,9 @@ def _read_uploaded_files(
 
 
 def _load_reference(
-    session: Session, org_id: UUID, report_id: UUID | None
+    session: Session, scope: Conditions, report_id: UUID | None
 ) -> ReportReference | None:
     if report_id is None:
         return None
-    sealed_at = session.scalar(
-        select(Report.sealed_at).where(Report.org_id == org_id, Report.id == report_id)
-    )
+    sealed_at = session.scalar(select(Report.sealed_at).where(Report.id == report_id, *scope))
     return ReportReference(str(report_id), sealed_at)

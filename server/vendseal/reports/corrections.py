@@ -8,9 +8,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.orm import Session
 
+from vendseal.database import IDS, ORG_ID
 from vendseal.organizations.writer import OrganizationWriter
 from vendseal.reports.models import Report
-from vendseal.reports.references import IDS, ORG_ID
 
 
 class ReportVersion(NamedTuple):

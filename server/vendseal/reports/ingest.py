@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from vendseal.audit.models import AuditEntity
-from vendseal.database import copy_rows
+from vendseal.database import IDS, copy_rows
 from vendseal.errors import (
     ApiError,
     ForbiddenError,
@@ -26,7 +26,7 @@ from vendseal.reports.document import (
 from vendseal.reports.last_visits import update_last_visits
 from vendseal.reports.models import Report, RestockLine
 from vendseal.reports.recovery import is_recovering, rebuild_missing_rows
-from vendseal.reports.references import IDS, References, ResolvedMachine
+from vendseal.reports.references import References, ResolvedMachine
 
 ARRAY_COLUMNS = ("task_types", "article_ids", "media_keys")
 

@@ -10,6 +10,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     bindparam,
+    exists,
     func,
     select,
     update,
@@ -18,6 +19,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from vendseal.machines.models import Machine
 from vendseal.organizations.writer import OrganizationWriter
+from vendseal.reports.content import TaskType
 from vendseal.reports.models import Report
 
 Value = TypeVar("Value")
@@ -36,6 +38,10 @@ def select_latest(
     )
 
 
+IS_MACHINE_REMOVED = exists().where(
+    Report.id == Machine.last_service_report_id,
+    Report.task_types.contains([TaskType.REMOVAL.value]),
+)
 STAMPED_MACHINES = (
     func.unnest(
         bindparam("machine_ids", type_=ARRAY(Uuid)),

@@ -13,7 +13,7 @@ from pydantic import ValidationError
 from vendseal.articles.models import Article
 from vendseal.articles.schemas import ArticleFields
 from vendseal.articles.service import save_article
-from vendseal.catalog import CatalogModel, RowVersion
+from vendseal.catalog import CatalogModel, RowVersion, load_row
 from vendseal.customers.models import Customer
 from vendseal.customers.schemas import CustomerFields
 from vendseal.customers.service import save_customer
@@ -36,7 +36,7 @@ def is_recovering(writer: OrganizationWriter) -> bool:
 
 def rebuild_missing_rows(writer: OrganizationWriter, content: ReportContent) -> None:
     def is_missing(model: type[CatalogModel], row_id: str) -> bool:
-        return writer.session.get(model, UUID(row_id)) is None
+        return load_row(writer, model, UUID(row_id)) is None
 
     def create_version(row_id: str) -> RowVersion:
         return RowVersion(id=UUID(row_id), created_at=writer.now, updated_at=OLDEST_UPDATED_AT)

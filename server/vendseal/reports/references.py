@@ -2,21 +2,19 @@ from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from vendseal.articles.models import Article
 from vendseal.articles.service import ARCHIVED_VALUES
 from vendseal.catalog import amend_row
 from vendseal.customers.models import Customer
+from vendseal.database import IDS, ORG_ID
 from vendseal.errors import MissingReferenceError
 from vendseal.machines.models import Machine
 from vendseal.organizations.writer import OrganizationWriter
 from vendseal.reports.content import ReportContent
 
-IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
-ORG_ID = bindparam("org_id", type_=Uuid)
 FirstMachine = aliased(Machine)
 
 SELECT_MACHINES = (

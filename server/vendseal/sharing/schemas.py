@@ -31,7 +31,7 @@ class NewShareLink(WireModel):
 
 class CreatedShareLink(WireModel):
     id: UUID
-    # This reply is the only place where the secret appears.
+    # Only this reply has the secret.
     secret: str
     report_count: int
     expires_at: Timestamp

@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 from sqlalchemy import select
 
-from vendseal.dependencies import ServicesDep, SessionDep
+from vendseal.dependencies import ServicesDep, SessionDep, StreamSessionDep
 from vendseal.media.service import MediaKey
 from vendseal.office import report_detail
 from vendseal.office.paging import Page
@@ -58,7 +58,7 @@ def list_shared_reports(
 def export_shared_reports(
     query: Annotated[ReportExportQuery, Query()],
     viewer: CurrentViewer,
-    session: SessionDep,
+    session: StreamSessionDep,
     services: ServicesDep,
 ) -> Response:
     return export_report_rows(session, services, viewer.build_scope(query), query, viewer.time_zone)
@@ -73,8 +73,8 @@ def get_shared_report(report_id: UUID, viewer: CurrentViewer, session: SessionDe
 def download_shared_pdf(
     report_id: UUID, viewer: CurrentViewer, session: SessionDep, services: ServicesDep
 ) -> Response:
-    report = report_detail.get_report(session, viewer.build_scope(), report_id)
-    return create_report_pdf_response(session, services.media_store, report)
+    scope = viewer.build_scope()
+    return create_report_pdf_response(session, services.media_store, scope, report_id)
 
 
 @router.get("/reports/{report_id}/media/{key}", response_class=Response)

@@ -1,13 +1,13 @@
 """Last-write-wins for pushed customers, articles and machines, on top of their own write rules."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
 from vendseal.articles.models import Article
 from vendseal.articles.schemas import ArticleInput, ArticleRow
 from vendseal.articles.service import save_article
-from vendseal.catalog import CatalogModel, RowVersion, find_row
+from vendseal.catalog import CatalogModel, RowVersion, find_row, preload_rows
 from vendseal.customers.models import Customer
 from vendseal.customers.schemas import CustomerInput, CustomerRow
 from vendseal.customers.service import save_customer
@@ -78,7 +78,15 @@ def push_machine(writer: OrganizationWriter, row: object) -> str:
     code = apply_edit(
         writer, edit, stored, lambda: save_machine(writer, edit, edit, merge_duplicate=not stored)
     )
-    return "merged" if writer.session.get_one(Machine, edit.id).merged_into_id else code
+    machine = find_row(writer, Machine, edit.id)
+    return "merged" if machine and machine.merged_into_id else code
+
+
+def parse_id(pushed_id: str) -> UUID | None:
+    try:
+        return UUID(pushed_id)
+    except ValueError:
+        return None
 
 
 @dataclass(frozen=True)
@@ -87,12 +95,13 @@ class CatalogEntity:
     row_schema: type[StoredRow]
     push: Callable[[OrganizationWriter, object], str]
 
+    def preload_rows(self, writer: OrganizationWriter, pushed_ids: Iterable[str]) -> None:
+        if row_ids := list(filter(None, map(parse_id, pushed_ids))):
+            preload_rows(writer, self.model, row_ids)
+
     def find_stored_row(self, writer: OrganizationWriter, pushed_id: str) -> StoredRow | None:
-        try:
-            row_id = UUID(pushed_id)
-        except ValueError:
-            return None
-        row = find_row(writer, self.model, row_id)
+        row_id = parse_id(pushed_id)
+        row = find_row(writer, self.model, row_id) if row_id else None
         return self.row_schema.model_validate(row) if row else None
 
 

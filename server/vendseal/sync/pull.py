@@ -17,6 +17,7 @@ from vendseal.catalog import CatalogModel
 from vendseal.clock import format_timestamp
 from vendseal.customers.models import Customer
 from vendseal.customers.schemas import CustomerRow
+from vendseal.hashing import hash_text
 from vendseal.machines.models import Machine
 from vendseal.machines.schemas import MachineRow
 from vendseal.reports.models import Report
@@ -83,6 +84,12 @@ def convert_catalog_row(row: Row[*tuple[Any, ...]]) -> dict[str, object]:
     return dict(zip(row._fields[1:], row[1:], strict=True))
 
 
+def is_intact(row: Row[*tuple[Any, ...]]) -> bool:
+    """Altered content may not be JSON, and must not replace the copy that a phone holds."""
+    _, content, content_hash, *_ = row
+    return bool(hash_text(content) == content_hash)
+
+
 def convert_report_row(row: Row[*tuple[Any, ...]]) -> dict[str, object]:
     _, content, content_hash, received_at, sequence, chain_value, machine_id, superseded_by_id = row
     return {
@@ -130,6 +137,9 @@ def load_page(
         "syncEpoch": principal.sync_epoch,
     }
     for name, entity_rows in rows.items():
-        convert = convert_report_row if name == "reports" else convert_catalog_row
-        page[name] = [convert(row) for row in entity_rows if row[0] <= cursor]
+        page_rows = [row for row in entity_rows if row[0] <= cursor]
+        if name == "reports":
+            page[name] = list(map(convert_report_row, filter(is_intact, page_rows)))
+        else:
+            page[name] = list(map(convert_catalog_row, page_rows))
     return orjson.dumps(page, serialize_date_or_time, orjson.OPT_PASSTHROUGH_DATETIME)

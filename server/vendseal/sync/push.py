@@ -41,6 +41,8 @@ def push_catalog_row(
 
 
 def push_catalog(writer: OrganizationWriter, role: Role, rows: PushedRows) -> list[PushResult]:
+    for entity, catalog in CATALOG_ENTITIES.items():
+        catalog.preload_rows(writer, (get_pushed_id(entity, row) for row in rows[entity]))
     entries = [(entity, row) for entity in CATALOG_ENTITIES for row in rows[entity]]
     results = [push_catalog_row(writer, role, *entry) for entry in entries]
     # A later row can resolve a conflict: it moves a deleted customer's machine or frees a code.

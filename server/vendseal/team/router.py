@@ -7,7 +7,6 @@ from sqlalchemy import select
 from vendseal.auth.dependencies import CurrentAdmin
 from vendseal.auth.models import LoginEvent
 from vendseal.dependencies import SessionDep
-from vendseal.errors import NotFoundError
 from vendseal.office.paging import Page, fetch_page
 from vendseal.office.write_lock import WriteLock
 from vendseal.organizations.models import User
@@ -39,12 +38,8 @@ def add_member(fields: NewUser, lock: WriteLock) -> TeamMember:
 @router.patch("/members/{user_id}")
 def change_member_access(user_id: UUID, change: AccessChange, lock: WriteLock) -> TeamMember:
     with lock as writer:
-        user = writer.session.get(User, user_id)
-        if user is None or user.org_id != writer.org_id:
-            raise NotFoundError("This person is not in your team.")
-        is_active = user.is_active if change.is_active is None else change.is_active
-        update_user(writer, user_id, change.role or user.role, is_active)
-        if not is_active:
+        user = update_user(writer, user_id, change.role, change.is_active)
+        if not user.is_active:
             revoke_share_links_of_user(writer.session, user_id, writer.now)
     return TeamMember.model_validate(user)
 
