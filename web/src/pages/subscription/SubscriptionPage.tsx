@@ -1,9 +1,10 @@
 import { Box, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
-import { CloudCross, DocumentDownload, Link21, Mobile, Refresh2 } from 'iconsax-reactjs';
+import { CloudCross, Link21, Mobile, Refresh2 } from 'iconsax-reactjs';
 
 import { showError, showSuccess } from '../../api/errors';
 import { sessionQuery } from '../../api/queryClient';
+import { ArchiveButton } from '../../components/ArchiveButton';
 import { IconRow } from '../../components/IconRow';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useDateFormat } from '../../format/useDateFormat';
@@ -75,15 +76,7 @@ export function SubscriptionPage() {
           <Button loading={isFetching} onClick={checkAgain}>
             Check again
           </Button>
-          <Button
-            component="a"
-            href="/api/office/archive"
-            download
-            variant="default"
-            leftSection={<DocumentDownload size={18} aria-hidden />}
-          >
-            Download all data
-          </Button>
+          <ArchiveButton />
           <Button variant="subtle" ml="auto" onClick={() => signOut.mutate({})}>
             Sign out
           </Button>
