@@ -31,7 +31,8 @@ function createDeviceProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a run also waits for React Native to be transformed.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,

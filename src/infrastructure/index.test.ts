@@ -4,6 +4,7 @@ import { createOperatorSubscriptionService } from './operatorSubscription';
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 it('names the setting when the server address is missing', () => {
