@@ -19,10 +19,11 @@ export async function replaceRows<Table extends SQLiteTable>(
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(table));
   const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
-  const values = sql.raw(columns.map(([property]) => `value ->> '${property}'`).join(', '));
-  await db.run(
-    sql`replace into ${table} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`,
-  );
+  const values = sql.raw(columns.map(([property]) => `item ->> '${property}'`).join(', '));
+  // Materialized as JSONB, a row is parsed once and not once per column.
+  await db.run(sql`replace into ${table} (${names})
+    with items as materialized (select jsonb(value) as item from json_each(${JSON.stringify(rows)}))
+    select ${values} from items`);
 }
 
 export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {

@@ -35,7 +35,9 @@ export interface Database {
   close(): Promise<void>;
 }
 
+// An 8 KB page holds three usual reports, where the default 4 KB page holds one.
 const CONNECTION_PRAGMAS = `
+  pragma page_size = 8192;
   pragma busy_timeout = 5000;
   pragma journal_mode = wal;
   pragma synchronous = full;

@@ -56,11 +56,14 @@ IS_MACHINE_CHANGED = (
 VISIBLE_REPORT_IDS: CompoundSelect[UUID | None] = union(
     select(Machine.last_service_report_id).where(*IS_MACHINE_CHANGED),
     select(Machine.last_restock_report_id).where(*IS_MACHINE_CHANGED),
-    select(Report.id).where(
+    select(Report.id)
+    .where(
         Report.technician_id == bindparam("user_id"),
         Report.service_at >= bindparam("own_since"),
         Report.changed_at > bindparam("since"),
-    ),
+    )
+    .order_by(Report.changed_at)
+    .limit(bindparam("row_limit", type_=Integer)),
 )
 PAGE_QUERIES = {
     "customers": select_catalog_rows(Customer, CustomerRow),
