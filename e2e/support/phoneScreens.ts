@@ -20,3 +20,9 @@ export async function captureScreen(page: Page, name: string, expectedText: stri
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await saveScreenshot(page, name);
 }
+
+/** Call it right after sealing, so that the toast covers no later screenshot. */
+export async function waitForSealedToastToHide(page: Page): Promise<void> {
+  await expect(page.getByText('Report sealed')).toBeInViewport();
+  await expect(page.getByText('Report sealed')).not.toBeInViewport();
+}

@@ -4,7 +4,12 @@ import type { components } from '../../../src/api/schema.gen';
 import { pullCatalog, pushCustomerEdit } from '../../support/administration';
 import { expect, saveScreenshot, test } from '../../support/fixtures';
 import { getButton, setOffline, signInAndSync } from '../../support/phone';
-import { captureScreen, goBack, scrollToTopOf } from '../../support/phoneScreens';
+import {
+  captureScreen,
+  goBack,
+  scrollToTopOf,
+  waitForSealedToastToHide,
+} from '../../support/phoneScreens';
 import { openTab, SAMPLE_MACHINE_CODE, sealReport, startReport } from '../../support/reportFlow';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -42,6 +47,7 @@ test('Home, Reports, Sync and Settings', async ({ page, devServer, organization 
 
   await setOffline(page, true);
   await sealReport(page);
+  await waitForSealedToastToHide(page);
   await startReport(page);
   await page.getByRole('checkbox', { name: 'Cleaning' }).click();
   await goBack(page);
@@ -70,6 +76,7 @@ test('Home, Reports, Sync and Settings', async ({ page, devServer, organization 
   const { machines } = await pullCatalog(page, organization.admin);
   const otherMachine = machines.find(({ qrCode }) => qrCode !== SAMPLE_MACHINE_CODE);
   await sealReport(page, { machineCode: otherMachine?.qrCode, tasks: ['Cleaning'] });
+  await waitForSealedToastToHide(page);
   await captureScreen(page, 'home-not-sent', 'Not sent');
   await getButton(page, /^Sync status/).click();
   await captureScreen(page, 'sync-failed', 'Retry');

@@ -13,6 +13,7 @@ import {
   startReport,
   takePhoto,
 } from '../../support/reportFlow';
+import { waitForSealedToastToHide } from '../../support/phoneScreens';
 
 const findText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
@@ -137,6 +138,7 @@ async function captureDetail(page: Page) {
   await capture(page, 'editor-correction', '2 selected');
   await getButton(page, 'Review').click();
   await signReport(page);
+  await waitForSealedToastToHide(page);
   await expect(page.getByText('Report sealed')).not.toBeInViewport();
   await getButton(page, /Corrected/)
     .first()

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns';
 import type { FakeOutcome } from '../../../dev/subscription/fakeStore';
 import { expect, test } from '../../support/fixtures';
 import { configureStore, getButton, setOffline, signIn, signInAndSync } from '../../support/phone';
-import { captureScreen, goBack } from '../../support/phoneScreens';
+import { captureScreen, goBack, waitForSealedToastToHide } from '../../support/phoneScreens';
 import { sealReport } from '../../support/reportFlow';
 
 function capture(page: Page, name: string, expectedText: string | RegExp) {
@@ -31,6 +31,7 @@ test('owner', async ({ page, devServer, organization }) => {
   await devServer.setSubscription(organization.orgId, null);
   await page.getByText('Cloud sync is paused').waitFor();
   await sealReport(page, { tasks: ['Cleaning'], photoCount: 1 });
+  await waitForSealedToastToHide(page);
   await capture(page, 'home-paused', /1 report is safe/);
   await getButton(page, /Cloud sync is paused/).click();
   await capture(page, 'expired', '1 report is waiting on this phone');

@@ -1,13 +1,13 @@
 import { showSuccessToast } from '../../components/feedback';
 import { RecordFallbackScreen } from '../../components/RecordFallbackScreen';
-import { useReadDraftQuery } from '../../redux/reportQueries';
+import { useReadDraftForSigningQuery } from '../../redux/reportQueries';
 import type { ScreenProps } from '../../routes/params';
 import { CustomerStep } from './CustomerStep';
 import { EmployeeStep } from './EmployeeStep';
 
 export function SigningScreen({ route, navigation }: ScreenProps<'Signing'>) {
   const { reportId } = route.params;
-  const query = useReadDraftQuery(reportId);
+  const query = useReadDraftForSigningQuery(reportId);
   const draft = query.currentData;
   const openHome = () => navigation.popTo('Main', { screen: 'Home' });
 
