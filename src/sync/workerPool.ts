@@ -3,7 +3,7 @@ const MAX_WORKER_COUNT = 64;
 const FAST_TASK_MS = 2000;
 
 /**
- * Runs `runTask` for each item, in order. A fast task adds a worker and a slow one removes a worker,
+ * Runs `runTask` for each item, in order. A fast task adds two workers and a slow one removes one,
  * so a fast link is not held back by round trips and a slow link is not split until all time out.
  *
  * Each worker stops at its first failure. So an outage costs one task per worker, and an item that
@@ -25,8 +25,8 @@ export async function runWorkerPool(
         const startTime = performance.now();
         await runTask(item);
         const isFast = performance.now() - startTime < FAST_TASK_MS;
-        if (isFast && workerCount < MAX_WORKER_COUNT) workers.push(runWorker());
-        if (!isFast && workerCount > MIN_WORKER_COUNT) return;
+        if (isFast) startWorkers(Math.min(2, MAX_WORKER_COUNT - workerCount));
+        else if (workerCount > MIN_WORKER_COUNT) return;
       }
     } catch (error) {
       errors.push(error);
@@ -35,7 +35,11 @@ export async function runWorkerPool(
     }
   }
 
-  for (let index = 0; index < MIN_WORKER_COUNT; index++) workers.push(runWorker());
+  function startWorkers(count: number): void {
+    for (let index = 0; index < count; index++) workers.push(runWorker());
+  }
+
+  startWorkers(MIN_WORKER_COUNT);
   // The iteration includes the workers that are added during it.
   for (const worker of workers) await worker;
   if (errors.length > 0) throw errors[0];
