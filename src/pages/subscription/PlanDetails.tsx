@@ -38,11 +38,10 @@ export function PlanDetails({ plan }: { plan?: Plan }) {
           />
         ))}
       </RowCard>
-      <SectionHeader title="Always free" />
       <RowCard>
         <ListRow
           leading={<IconTile icon={ShieldTickIcon} tone="success" />}
-          title="Scan, report, sign and seal"
+          title="Always free: scan, report, sign"
           subtitle="If the subscription ends, nothing is deleted"
         />
       </RowCard>
