@@ -32,7 +32,6 @@ def select_changed(model: type[CatalogModel | Report], *columns: Any) -> Select[
     return (
         select(model.changed_at, *columns)
         .where(
-            model.org_id == bindparam("org_id"),
             model.changed_at > bindparam("since"),
             model.changed_at <= bindparam("until"),
         )
@@ -45,7 +44,7 @@ def select_catalog_rows(
     model: type[CatalogModel], schema: type[StoredRow]
 ) -> Select[*tuple[Any, ...]]:
     columns = (getattr(model, name).label(to_camel(name)) for name in schema.model_fields)
-    return select_changed(model, *columns)
+    return select_changed(model, *columns).where(model.org_id == bindparam("org_id"))
 
 
 # A machine is stamped after its reports, so an unchanged machine has no changed report.
@@ -79,6 +78,8 @@ PAGE_QUERIES = {
         Report.machine_id,
         Report.superseded_by_id,
         # ARRAY(subquery) forces lookups by id, where IN could scan the organization's history.
+        # The ids are the organization's. With stale statistics, a second condition on org_id
+        # makes the planner compare each of its reports with each id.
     ).where(Report.id == any_(func.array(VISIBLE_REPORT_IDS.scalar_subquery()))),
 }
 
